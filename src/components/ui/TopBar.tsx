@@ -1,0 +1,34 @@
+import { useNavigation } from '@react-navigation/native'
+import type { ReactElement, ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { SPACE } from '../../theme'
+import { IconButton } from './IconButton'
+import { Type } from './Type'
+
+/** Back, the screen's name, and its icon buttons, clear of the status bar. */
+export function TopBar({ title, children }: { title: string; children?: ReactNode }): ReactElement {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  return (
+    <View style={[styles.bar, { paddingTop: useSafeAreaInsets().top + SPACE.sm }]}>
+      <IconButton icon="arrow-back" label={t('common.back')} onPress={() => navigation.goBack()} />
+      <Type variant="strong" numberOfLines={1} maxScale={1.3} style={styles.title}>
+        {title}
+      </Type>
+      {children}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.lg,
+    paddingBottom: SPACE.sm,
+  },
+  title: { flex: 1, marginLeft: SPACE.xs },
+})

@@ -1,0 +1,25 @@
+import { Platform } from 'react-native'
+
+/** A browser needs a fallback named for the glyphs that our fonts lack; the phones find their own. */
+const face = (name: string): string => (Platform.OS === 'web' ? `${name}, system-ui, sans-serif` : name)
+
+export const FONTS = {
+  display: face('SpaceGrotesk_700Bold'),
+  regular: face('Manrope_500Medium'),
+  bold: face('Manrope_700Bold'),
+  mono: Platform.select({ ios: 'Menlo', default: 'monospace' }),
+}
+
+export const TYPE_SCALE = {
+  display: { font: 'display', size: 34, line: 40 },
+  title: { font: 'display', size: 28, line: 34 },
+  heading: { font: 'display', size: 20, line: 26 },
+  body: { font: 'regular', size: 15, line: 24 },
+  strong: { font: 'bold', size: 15, line: 22 },
+  small: { font: 'regular', size: 14, line: 21 },
+  label: { font: 'bold', size: 12, line: 16 },
+  caption: { font: 'bold', size: 11, line: 14 },
+  code: { font: 'mono', size: 13, line: 20 },
+} as const
+
+export type TypeVariant = keyof typeof TYPE_SCALE
