@@ -12,11 +12,13 @@ const LOCAL_RANGES = new Set([
   'carrierGradeNat',
 ])
 
-/** Android's fetch answers this host from the device's own files. */
-const DEVICE_FILES_HOST = 'filesystem.local'
-
 function bareHost(url: string): string {
   return hostnameOf(url).replace(/^\[|\]$|\.+$/g, '')
+}
+
+/** Android's fetch answers this host from the device's own files. */
+export function namesDeviceFiles(url: string): boolean {
+  return bareHost(url) === 'filesystem.local'
 }
 
 /** Whether the address itself names this device or its network. What a name resolves to can't be seen from here. */
@@ -28,5 +30,5 @@ export function isLocalAddress(url: string): boolean {
 
 /** Whether a link or redirect at `from` may be followed to `to`. */
 export function mayFollow(from: string, to: string): boolean {
-  return !isLocalAddress(to) || (isLocalAddress(from) && bareHost(to) !== DEVICE_FILES_HOST)
+  return !isLocalAddress(to) || (isLocalAddress(from) && !namesDeviceFiles(to))
 }

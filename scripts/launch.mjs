@@ -1,0 +1,20 @@
+// Behind every npm script. It runs before anything is installed, so it imports only Node's own modules.
+import { installMissing } from './launch/install.mjs'
+import { expo, runNode, tsx } from './launch/run.mjs'
+
+const commands = {
+  start: (args) => runNode(expo('start', '--web', ...args)),
+  web: (args) => runNode(expo('start', '--web', '--localhost', ...args)),
+  analyze: async (args) =>
+    (await (await import('./launch/bundle.mjs')).loadBundled('scripts/analyze/index.ts')).main(args),
+  bench: (args) => runNode(tsx('scripts/bench/index.ts', ...args)),
+  screenshots: (args) => runNode(tsx('scripts/screenshots.ts', ...args)),
+  test: async (args) => (await import('./launch/test.mjs')).runSteps(args),
+}
+
+const [name, ...args] = process.argv.slice(2)
+if (!Object.hasOwn(commands, name)) {
+  console.error(`Usage: node scripts/launch.mjs ${Object.keys(commands).join('|')}`)
+  process.exit(2)
+}
+process.exitCode = installMissing() || (await commands[name](args))
