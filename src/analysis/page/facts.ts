@@ -1,3 +1,5 @@
+import type { PageElement } from './html/tree'
+
 /**
  * What a browser that runs no script sees in a page. Texts are entity-decoded, with ASCII whitespace collapsed and
  * trimmed. URLs are entity-decoded and as written: neither resolved nor made distinct.
@@ -36,6 +38,18 @@ export interface PageFacts {
   landmarks: { main: boolean; nav: boolean; header: boolean; footer: boolean }
   /** Visible buttons and fields, and a short selector such as `input#email` for each one that has no name. */
   controls: { total: number; unlabeled: string[] }
+  /** A meta tag, anywhere, names a known encoding. */
+  hasMetaCharset: boolean
+  text: PageText
+  /** What CSS is matched against: `html`, `body`, then each element after its parent. */
+  elements: PageElement[]
+}
+
+/** The main text in blocks, with whitespace as written. */
+export interface PageText {
+  blocks: string[]
+  /** The blocks with a `|` in place of each link's text: all of them, and those in `<main>` and in an `<article>`. */
+  prose: { all: string[]; main: string[]; article: string[] }
 }
 
 export type StyleSource = { href: string; media: string | null } | { css: string; media: string | null }

@@ -1,0 +1,7 @@
+export type * from './facts'
+export { isMinified, registersServiceWorker } from './code'
+export { scanStyles } from './css/scanStyles'
+export { decodePage } from './decode'
+export { scanHtml } from './html/scanHtml'
+export { holdsPhrase, textLength } from './text/compare'
+export { readText } from './text/readText'
