@@ -26,7 +26,7 @@ for (const saved of loadCorpus()) {
         ogDescription: page.openGraph.description,
         ogImage: page.openGraph.image,
         noindex: page.robotsTags.some(({ content }) => /(^|,)\s*(noindex|none)\s*(,|$)/i.test(content)),
-        viewport: page.viewport,
+        viewport: page.viewports[0] ?? null,
         manifest: page.manifest !== null,
         headings: page.headings.map(({ level }) => level),
         images: page.images.length,

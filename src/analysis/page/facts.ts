@@ -15,6 +15,8 @@ export interface PageFacts {
   openGraph: { title: boolean; description: boolean; image: boolean }
   /** Meta tags named robots, googlebot or bingbot. The name is in lower case. */
   robotsTags: { name: string; content: string }[]
+  /** The content of each viewport tag. */
+  viewports: string[]
   /** The content of the last viewport tag. */
   viewport: string | null
   hasMetaCsp: boolean
@@ -22,7 +24,7 @@ export interface PageFacts {
   manifest: string | null
   /** Linked stylesheets and `<style>` elements, in document order. */
   styles: StyleSource[]
-  /** External scripts that a browser would run, and `nomodule` ones. */
+  /** External scripts, with `nomodule` ones and those whose `type` holds them back until consent or a first touch. */
   scripts: string[]
   /** An inline script registers a service worker. */
   registersServiceWorker: boolean

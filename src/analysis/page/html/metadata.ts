@@ -20,7 +20,7 @@ export function readMeta(page: PageFacts, tag: Tag): void {
   const content = (): string => collapse(attribute(tag, 'content') ?? '')
 
   if (name === 'description') page.description ||= content()
-  else if (name === 'viewport') page.viewport = content()
+  else if (name === 'viewport') page.viewports.push(content())
   else if (ROBOTS.test(name)) page.robotsTags.push({ name, content: content() })
 
   // The protocol asks for `property`, and the sites that show previews accept `name` too.
@@ -61,8 +61,7 @@ function mediaOf(tag: Tag): string | null {
 export function readScript(page: PageFacts, tag: Tag, code: string): void {
   const type = keyword(tag, 'type')
   if (type.startsWith('application/ld+json')) page.jsonLd.push(code)
-  if (!RUNNABLE.test(type)) return
   const src = attribute(tag, 'src')?.trim()
   if (src) page.scripts.push(src)
-  else page.registersServiceWorker ||= registersServiceWorker(code)
+  else if (RUNNABLE.test(type)) page.registersServiceWorker ||= registersServiceWorker(code)
 }

@@ -25,6 +25,7 @@ export class PageReader {
     lang: null,
     openGraph: { title: false, description: false, image: false },
     robotsTags: [],
+    viewports: [],
     viewport: null,
     hasMetaCsp: false,
     hasMetaCharset: false,
@@ -84,6 +85,7 @@ export class PageReader {
     const { page } = this
     this.content.end()
     page.lang = attribute(page.elements[0]!.tag, 'lang')?.trim() ?? null
+    page.viewport = page.viewports[page.viewports.length - 1] ?? null
     page.controls = this.controls.result(page.elements)
     return page
   }

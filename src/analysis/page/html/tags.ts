@@ -1,7 +1,7 @@
 import { decodeHTMLAttribute } from 'entities/decode'
 
 import { type Attributes, ownContext } from './context'
-import { kindOf } from './kinds'
+import { kindOf, LEAVES_FOREIGN } from './kinds'
 
 /** A start or end tag. Tags that are written alike share one object. */
 export interface Tag {
@@ -44,6 +44,8 @@ export function readTag(html: string, at: number): Tag | null {
   const bracket = html.indexOf('>', position)
   const name = start[2]!.toLowerCase()
   const tag = makeTag(name === 'image' ? 'img' : name, attributes, at)
+  // Outside an `<svg>`, `<image>` is an old spelling of `<img>`.
+  if (name === 'image') tag.kind &= ~LEAVES_FOREIGN
   tag.length = (bracket < 0 ? html.length : bracket) + 1 - at
   tag.isEnd = start[1] === '/'
   tag.selfClosing = bracket > position && html[bracket - 1] === '/'
