@@ -1,5 +1,5 @@
 import * as v from 'valibot'
-import { PROVIDER_FACTS, SILENCE_MS, type Access, type AssistantClient, type ReplyRequest } from '../assistant/client'
+import { PROVIDER_FACTS, type Access, type AssistantClient, type ReplyRequest } from '../assistant/client'
 import type { Failure, FailureKind } from '../assistant/conversation'
 import { untilSilent, type Line } from '../assistant/silence'
 import { DIALECTS } from './assistantDialects'
@@ -26,7 +26,6 @@ interface Options {
   fetch(url: string, call: Call): Promise<Answer>
   /** Added to every request. */
   headers?: Record<string, string>
-  silenceMs?: number
 }
 
 type Question = Pick<ReplyRequest, 'access' | 'instruction' | 'turns'>
@@ -49,12 +48,12 @@ const modelPageSchema = v.object({
 })
 
 /** Both providers' chat completions, over any `fetch` that can stream. */
-export function createAssistantClient({ fetch, headers, silenceMs = SILENCE_MS }: Options): AssistantClient {
+export function createAssistantClient({ fetch, headers }: Options): AssistantClient {
   const refusesEffort = new Set<string>()
 
   function exchange<T>(access: Access, run: (line: Line) => Promise<T>, stop?: AbortSignal): Promise<T | Failure> {
     if (!HEADER_SAFE.test(access.key)) return Promise.resolve({ kind: 'keyMalformed' })
-    return untilSilent(run, silenceMs, stop)
+    return untilSilent(run, stop)
   }
 
   async function call({ provider, key }: Access, path: string, line: Line, body?: object): Promise<Answer> {

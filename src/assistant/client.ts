@@ -5,8 +5,6 @@ export const PROVIDER_FACTS: Record<Provider, { name: string; host: string; defa
   mistral: { name: 'Mistral', host: 'api.mistral.ai', defaultModel: 'mistral-small-latest' },
 }
 
-export const SILENCE_MS = 60_000
-
 /** A provider with the key and the model that belong to it. */
 export interface Access {
   provider: Provider

@@ -1,4 +1,4 @@
-import { PROVIDER_FACTS, SILENCE_MS, type AssistantClient, type ReplyRequest } from './client'
+import { PROVIDER_FACTS, type AssistantClient, type ReplyRequest } from './client'
 import type { Failure } from './conversation'
 import { untilSilent } from './silence'
 
@@ -27,20 +27,16 @@ export function scriptedClient(script: ScriptedReply[] = []): ScriptedClient {
 
   function play(request?: ReplyRequest): Promise<Failure | null> {
     const { chunks = [], gapMs, ending } = script.shift() ?? { ending: { kind: 'empty' } }
-    return untilSilent(
-      async (line) => {
-        for (const chunk of chunks) {
-          if (gapMs) await new Promise((resume) => setTimeout(resume, gapMs))
-          if (line.signal.aborted) return null
-          line.heard()
-          request?.onText(chunk)
-        }
-        if (ending === 'stall') return new Promise<never>(() => {})
-        return typeof ending === 'number' ? REFUSALS[ending] : (ending ?? null)
-      },
-      SILENCE_MS,
-      request?.signal,
-    )
+    return untilSilent(async (line) => {
+      for (const chunk of chunks) {
+        if (gapMs) await new Promise((resume) => setTimeout(resume, gapMs))
+        if (line.signal.aborted) return null
+        line.heard()
+        request?.onText(chunk)
+      }
+      if (ending === 'stall') return new Promise<never>(() => {})
+      return typeof ending === 'number' ? REFUSALS[ending] : (ending ?? null)
+    }, request?.signal)
   }
 
   return {

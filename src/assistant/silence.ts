@@ -1,5 +1,7 @@
 import type { Failure } from './conversation'
 
+const SILENCE_MS = 60_000
+
 export interface Line {
   /** Aborted as soon as the exchange is over, for whatever reason. */
   signal: AbortSignal
@@ -11,11 +13,7 @@ export interface Line {
  * Runs an exchange until it ends, `stop` aborts or the other side falls silent. It doesn't wait for the exchange to
  * notice, since a read can hang on iOS, and takes any throw for a lost connection, since phones throw plain text.
  */
-export function untilSilent<T>(
-  exchange: (line: Line) => Promise<T>,
-  silenceMs: number,
-  stop?: AbortSignal,
-): Promise<T | Failure> {
+export function untilSilent<T>(exchange: (line: Line) => Promise<T>, stop?: AbortSignal): Promise<T | Failure> {
   return new Promise((resolve) => {
     const controller = new AbortController()
     let timer: ReturnType<typeof setTimeout> | undefined
@@ -31,7 +29,7 @@ export function untilSilent<T>(
     }
     function heard() {
       clearTimeout(timer)
-      if (!controller.signal.aborted) timer = setTimeout(() => end({ kind: 'stalled' }), silenceMs)
+      if (!controller.signal.aborted) timer = setTimeout(() => end({ kind: 'stalled' }), SILENCE_MS)
     }
 
     if (stop?.aborted) return interrupt()
