@@ -16,6 +16,8 @@ export type StackParams = {
   Compare: { olderId: string; newerId: string }
   /** With `checkKey`, it asks about that check. */
   Assistant: { analysisId: string; checkKey?: string }
+  /** The AI part of Settings over the chat, so that Back returns to it. */
+  AiSettings: undefined
 }
 
 export type StackProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>

@@ -13,7 +13,7 @@ export function newestFirst(runs: RunSummary[]): RunSummary[] {
   return [...runs].sort((a, b) => (a.startedAt < b.startedAt ? 1 : a.startedAt > b.startedAt ? -1 : 0))
 }
 
-function isScored(run: RunSummary): run is ScoredRun {
+export function isScored(run: RunSummary): run is ScoredRun {
   return run.score !== null
 }
 

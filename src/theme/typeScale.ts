@@ -11,9 +11,11 @@ export const FONTS = {
 }
 
 export const TYPE_SCALE = {
+  score: { font: 'display', size: 44, line: 48 },
   display: { font: 'display', size: 34, line: 40 },
   title: { font: 'display', size: 28, line: 34 },
   heading: { font: 'display', size: 20, line: 26 },
+  number: { font: 'display', size: 16, line: 22 },
   body: { font: 'regular', size: 15, line: 24 },
   strong: { font: 'bold', size: 15, line: 22 },
   small: { font: 'regular', size: 14, line: 21 },

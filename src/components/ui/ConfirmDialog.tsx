@@ -10,15 +10,23 @@ interface Props {
   text: string
   /** Deletes something. If it rejects, the dialog stays open and says so. */
   onConfirm(): Promise<void>
+  /** Called after the dialog has closed on a success. */
+  onDone?(): void
   onClose(): void
 }
 
-export function ConfirmDialog({ title, text, onConfirm, onClose }: Props): ReactElement {
+export function ConfirmDialog({ title, text, onConfirm, onDone, onClose }: Props): ReactElement {
   const { t } = useTranslation()
   const [state, setState] = useState<'asking' | 'busy' | 'failed'>('asking')
   const confirm = (): void => {
     setState('busy')
-    onConfirm().then(onClose, () => setState('failed'))
+    onConfirm().then(
+      () => {
+        onClose()
+        onDone?.()
+      },
+      () => setState('failed'),
+    )
   }
   return (
     <Sheet
