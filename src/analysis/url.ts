@@ -40,12 +40,21 @@ export function hostnameOf(url: string): string {
   return originOf(url).replace(/^https?:\/\/|:\d+$/g, '')
 }
 
+/** Puts a reference after the part of the base that it builds on. It is right wherever the result is a plain URL. */
+function joined(reference: string, base: string): string {
+  if (reference[0] === '/')
+    return (reference[1] === '/' ? base.slice(0, base.indexOf('/')) : originOf(base)) + reference
+  if (reference[0] === '?' || reference.includes(':') || base.includes('?')) return reference
+  const folderEnd = base.lastIndexOf('/') + 1
+  return folderEnd > 'https://'.length ? base.slice(0, folderEnd) + reference : reference
+}
+
 /** The absolute http(s) form of `href`, without its fragment and credentials; null for anything else. */
 export function resolveUrl(href: string, base: string): string | null {
   const hash = href.indexOf('#')
   const bare = hash < 0 ? href : href.slice(0, hash)
   if (bare === '') return base
-  const guess = bare[0] === '/' && bare[1] !== '/' ? originOf(base) + bare : bare
+  const guess = joined(bare, base)
   if (guess.length <= MAX_URL_LENGTH && PLAIN_URL.test(guess)) return guess
   const url = parse(href, base)
   return url && /^https?:$/.test(url.protocol) ? withoutSecrets(url) : null

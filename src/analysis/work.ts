@@ -13,17 +13,28 @@ export function finish<T>(work: Work<T>): T {
   return step.value
 }
 
-/** Runs work in slices, handing the thread back between them. `checkpoint` may throw to abandon the work. */
-export async function inSlices<T>(work: Work<T>, checkpoint: () => void): Promise<T> {
+/**
+ * Makes a runner that hands the thread back between slices. All the work given to one runner shares a slice, however
+ * much of it is under way. `checkpoint` may throw to abandon the work.
+ */
+export function createSlicer(checkpoint: () => void): <T>(work: Work<T>) => Promise<T> {
   let sliceStart = Date.now()
-  let step = work.next()
-  while (!step.done) {
-    if (Date.now() - sliceStart >= SLICE_MS) {
-      await new Promise((resume) => setTimeout(resume, 0))
+  let pause: Promise<void> | null = null
+  const breathe = (): Promise<void> =>
+    (pause ??= new Promise((resume) => {
+      setTimeout(() => {
+        pause = null
+        sliceStart = Date.now()
+        resume()
+      }, 0)
+    }))
+
+  return async (work) => {
+    for (;;) {
       checkpoint()
-      sliceStart = Date.now()
+      const step = work.next()
+      if (step.done) return step.value
+      if (Date.now() - sliceStart >= SLICE_MS) await breathe()
     }
-    step = work.next()
   }
-  return step.value
 }

@@ -27,8 +27,10 @@ export function isEncoded(headers: HeaderMap): boolean {
   return (headers['content-encoding'] ?? 'identity') !== 'identity'
 }
 
-export function isSuccess(status: number): boolean {
-  return status >= 200 && status < 300
+/** Whether a firewall says that it answered with a test for humans in place of the resource. */
+export function isChallenge(headers: HeaderMap): boolean {
+  const marks = [headers['cf-mitigated'], headers['x-vercel-mitigated'], headers['x-amzn-waf-action']]
+  return marks.some((mark) => /challenge|captcha/i.test(mark ?? ''))
 }
 
 export function joinBytes(chunks: Uint8Array[]): Uint8Array {

@@ -17,7 +17,10 @@ export const LIMITS = {
   /** Google reads no further either. */
   robotsBytes: 500 * KB,
   manifestBytes: 500 * KB,
-  sitemapBytes: 64 * KB,
+  /** How far a file is read to learn its kind. */
+  openingBytes: 8 * KB,
+  /** A page or a file under this size gains nothing from compression or minification. */
+  tinyBytes: KB,
   runBytes: 30 * MB,
   /** The part of `runBytes` that only required resources may use, so that heavy scripts can't turn them red. */
   reservedBytes: 2 * MB,

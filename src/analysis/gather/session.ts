@@ -1,5 +1,5 @@
 import { resolveUrl } from '../url'
-import { inSlices, type Work } from '../work'
+import { createSlicer } from '../work'
 import { mayFollow } from './addressGuard'
 import { declaredLength, isEncoded, joinBytes, type Answer, type Failure } from './answer'
 import type { PageFetcher, PageResponse } from './fetcher'
@@ -37,7 +37,16 @@ export class Session {
   private readonly deadline = setTimeout(() => this.stopRequests(), LIMITS.runMs)
   private bytesRead = 0
   private stopped = false
-  private closed = false
+  closed = false
+  private settled = 0
+
+  /** Runs pausable work, and abandons it when the session closes. */
+  readonly compute = createSlicer(() => {
+    if (this.closed) throw new Error('The analysis has ended')
+  })
+
+  /** Told, as each request ends, which share of those asked for so far have ended. */
+  onSettled?: (share: number) => void
 
   constructor(private readonly fetcher: PageFetcher) {}
 
@@ -46,12 +55,6 @@ export class Session {
     this.closed = true
     clearTimeout(this.deadline)
     this.stopRequests()
-  }
-
-  compute<T>(work: Work<T>): Promise<T> {
-    return inSlices(work, () => {
-      if (this.closed) throw new Error('The analysis has ended')
-    })
   }
 
   /** Gets `url`, which the document at `from` names. */
@@ -94,6 +97,10 @@ export class Session {
       return this.receive(await this.fetcher.send({ url, method, accept: plan.accept, signal }), url, plan, signal)
     })
     this.asked.set(`${method} ${url}`, answer)
+    void answer.then(() => {
+      this.settled++
+      this.onSettled?.(this.settled / this.asked.size)
+    })
     return answer
   }
 
