@@ -11,7 +11,8 @@ function testFiles(...folders) {
     .sort()
 }
 
-const nodeTest = (files) => tsx('--test', '--test-reporter=spec', ...files)
+/** The engine has to fit a phone, so the tests get a small heap. */
+const nodeTest = (files) => tsx('--max-old-space-size=512', '--test', '--test-reporter=spec', ...files)
 const isUnitTest = (file) => !/^tests\/(shared|browser|native)\//.test(file)
 
 /** Hermes' bytecode compiler has no build for Linux or Windows on Arm. */

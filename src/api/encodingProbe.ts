@@ -1,4 +1,3 @@
-import { isSuccess } from '../analysis/gather/answer'
 import type { PageRequest } from '../analysis/gather/fetcher'
 import { resolveUrl } from '../analysis/url'
 import { requestHeaders } from './fetcherOver'
@@ -7,7 +6,7 @@ function encodingOf(xhr: XMLHttpRequest, url: string): string | null {
   // XMLHttpRequest follows redirects by itself, and another page's answer says nothing about this one.
   if (!xhr.responseURL || resolveUrl(xhr.responseURL, url) !== resolveUrl(url, url)) return null
   // Nor does a plain error page, such as a rate limiter's answer to this second request.
-  return xhr.getResponseHeader('content-encoding') ?? (isSuccess(xhr.status) ? '' : null)
+  return xhr.getResponseHeader('content-encoding') ?? (xhr.status < 300 ? '' : null)
 }
 
 /**

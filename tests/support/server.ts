@@ -2,6 +2,7 @@ import { once } from 'node:events'
 import { createServer, type RequestListener } from 'node:http'
 import { createServer as createSecureServer, type ServerOptions } from 'node:https'
 import type { AddressInfo } from 'node:net'
+import type { TestContext } from 'node:test'
 
 export interface LocalServer {
   /** The origin, with no closing slash. */
@@ -36,4 +37,11 @@ export async function serve(listener: RequestListener, tls?: ServerOptions): Pro
       await closed
     },
   }
+}
+
+/** Serves until the test ends. */
+export async function serveDuring(test: TestContext, listener: RequestListener): Promise<LocalServer> {
+  const server = await serve(listener)
+  test.after(server.close)
+  return server
 }
