@@ -16,8 +16,8 @@ export async function hydrate(): Promise<void> {
 }
 
 export async function deleteRuns(ids: string[]): Promise<void> {
-  await repository.deleteRuns(ids)
   forgetChats(ids)
+  await repository.deleteRuns(ids)
   hideRuns(ids)
 }
 

@@ -21,6 +21,10 @@ export function TextSize(): ReactElement {
       <View style={styles.row}>
         <Slider
           accessibilityLabel={t('settings.textSize')}
+          aria-valuemin={100 * TEXT_SCALE.min}
+          aria-valuemax={100 * TEXT_SCALE.max}
+          aria-valuenow={saved}
+          aria-valuetext={percent}
           minimumValue={100 * TEXT_SCALE.min}
           maximumValue={100 * TEXT_SCALE.max}
           step={5}
