@@ -8,8 +8,13 @@ interface Props {
   name: IconName
   size?: number
   color?: ColorName
+  /** For an icon inside a line of text. */
+  inline?: boolean
 }
 
-export function Icon({ name, size = 20, color = 'text' }: Props): ReactElement {
-  return <Ionicons name={name} size={size} color={usePalette()[color]} aria-hidden />
+/** A browser sets the glyph on the baseline, which is too high beside letters. The phones ignore this. */
+const IN_LINE = { position: 'relative', top: 2 } as const
+
+export function Icon({ name, size = 20, color = 'text', inline }: Props): ReactElement {
+  return <Ionicons name={name} size={size} color={usePalette()[color]} style={inline && IN_LINE} aria-hidden />
 }

@@ -11,12 +11,24 @@ interface Props {
   children: ReactNode
 }
 
+interface FrameProps extends Props {
+  subtitle?: string
+  /** Icon buttons for the bar. */
+  actions?: ReactNode
+}
+
 /** The ground of a screen: clear of the status bar and the keyboard. */
-export function Frame({ title, children }: Props): ReactElement {
+export function Frame({ title, subtitle, actions, children }: FrameProps): ReactElement {
   const { top } = useSafeAreaInsets()
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: usePalette().canvas }]}>
-      {title === undefined ? <View style={{ height: top }} /> : <TopBar title={title} />}
+      {title === undefined ? (
+        <View style={{ height: top }} />
+      ) : (
+        <TopBar title={title} subtitle={subtitle}>
+          {actions}
+        </TopBar>
+      )}
       {children}
     </KeyboardAvoidingView>
   )

@@ -7,16 +7,29 @@ import { SPACE } from '../../theme'
 import { IconButton } from './IconButton'
 import { Type } from './Type'
 
+interface Props {
+  title: string
+  subtitle?: string
+  children?: ReactNode
+}
+
 /** Back, the screen's name, and its icon buttons, clear of the status bar. */
-export function TopBar({ title, children }: { title: string; children?: ReactNode }): ReactElement {
+export function TopBar({ title, subtitle, children }: Props): ReactElement {
   const { t } = useTranslation()
   const navigation = useNavigation()
   return (
     <View style={[styles.bar, { paddingTop: useSafeAreaInsets().top + SPACE.sm }]}>
       <IconButton icon="arrow-back" label={t('common.back')} onPress={() => navigation.goBack()} />
-      <Type variant="strong" numberOfLines={1} maxScale={1.3} style={styles.title}>
-        {title}
-      </Type>
+      <View style={styles.title}>
+        <Type variant="strong" numberOfLines={1} maxScale={1.3}>
+          {title}
+        </Type>
+        {subtitle ? (
+          <Type variant="label" color="secondary" numberOfLines={1} maxScale={1.3}>
+            {subtitle}
+          </Type>
+        ) : null}
+      </View>
       {children}
     </View>
   )
