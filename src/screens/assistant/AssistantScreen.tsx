@@ -1,0 +1,102 @@
+import { useCallback, useEffect, useMemo, useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Keyboard, View } from 'react-native'
+import { MissingAnalysis } from '../../components/MissingAnalysis'
+import { Button, ConfirmDialog, Frame, IconButton, Placeholder } from '../../components/ui'
+import { readableUrl } from '../../i18n/readableUrl'
+import type { StackProps } from '../../navigation/routes'
+import { chats, useChat } from '../../stores/chatStore'
+import { SPACE } from '../../theme'
+import { Announcer } from './Announcer'
+import { Composer } from './Composer'
+import { LinkSheet } from './LinkSheet'
+import { ReplyLinksContext, type ReplyLinks } from './markdown/inline'
+import { Notices } from './Notices'
+import { SummarySheet } from './SummarySheet'
+import { Thread } from './Thread'
+import { useAsking } from './useAsking'
+import { Welcome } from './Welcome'
+
+type Dialog = { kind: 'summary' | 'clear' } | { kind: 'web'; url: string }
+
+export function AssistantScreen(props: StackProps<'Assistant'>): ReactElement {
+  const { t } = useTranslation()
+  const { navigation } = props
+  const { analysisId } = props.route.params
+  const status = useChat(analysisId, (chat) => chat.status)
+  const subject = useChat(analysisId, (chat) => chat.subject)
+  const started = useChat(analysisId, (chat) => chat.messages.length > 0)
+  const asking = useAsking(props)
+  const [dialog, setDialog] = useState<Dialog | null>(null)
+
+  useEffect(() => void chats.open(analysisId), [analysisId])
+
+  const show = useCallback((next: Dialog) => {
+    Keyboard.dismiss()
+    setDialog(next)
+  }, [])
+  const checks = subject?.report.checks
+  const links = useMemo(
+    (): ReplyLinks => ({
+      checks: checks ?? [],
+      open: (target) =>
+        target.kind === 'web'
+          ? show(target)
+          : navigation.push('Check', { analysisId, checkKey: target.check.checkKey }),
+    }),
+    [analysisId, checks, navigation, show],
+  )
+
+  if (!subject) return <MissingAnalysis title={t('assistant.title')} loading={status === 'loading'} />
+
+  const close = (): void => setDialog(null)
+  const clear = { label: t('assistant.clear.action'), onPress: () => show({ kind: 'clear' }) }
+  const notices = <Notices analysisId={analysisId} clear={clear} />
+  return (
+    <Frame
+      title={t('assistant.title')}
+      subtitle={readableUrl(subject.report.finalUrl)}
+      actions={
+        <>
+          {started && <IconButton icon="trash-outline" {...clear} />}
+          <IconButton icon="eye-outline" label={t('assistant.sent.title')} onPress={() => show({ kind: 'summary' })} />
+        </>
+      }
+    >
+      {status === 'unreadable' ? (
+        <View style={{ paddingHorizontal: SPACE.screen }}>
+          <Placeholder
+            icon="warning-outline"
+            title={t('assistant.unreadable.title')}
+            text={t('assistant.unreadable.text')}
+          >
+            <Button label={t('common.retry')} onPress={() => chats.open(analysisId)} />
+            <Button kind="danger" {...clear} />
+          </Placeholder>
+        </View>
+      ) : (
+        <>
+          {started ? (
+            <ReplyLinksContext value={links}>
+              <Thread key={analysisId} analysisId={analysisId} subject={subject} asking={asking} notices={notices} />
+            </ReplyLinksContext>
+          ) : (
+            <Welcome subject={subject} asking={asking} notices={notices} />
+          )}
+          <Composer analysisId={analysisId} canAsk={asking.canAsk} />
+          <Announcer analysisId={analysisId} />
+        </>
+      )}
+      {dialog?.kind === 'summary' && <SummarySheet subject={subject} onClose={close} />}
+      {dialog?.kind === 'web' && <LinkSheet url={dialog.url} onClose={close} />}
+      {dialog?.kind === 'clear' && (
+        <ConfirmDialog
+          title={t('assistant.clear.title')}
+          text={t('assistant.clear.text')}
+          onConfirm={() => chats.clear(analysisId)}
+          onClose={close}
+        />
+      )}
+    </Frame>
+  )
+}

@@ -1,0 +1,87 @@
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement, type ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ScrollView, StyleSheet, View } from 'react-native'
+import { followUps, type Subject } from '../../assistant/suggestions'
+import { IconButton } from '../../components/ui'
+import { useChat } from '../../stores/chatStore'
+import { SPACE, usePalette } from '../../theme'
+import { KEYBOARD_HABITS } from './keyboard'
+import { MessageRow } from './MessageRow'
+import { Questions } from './Questions'
+import { pageStart } from './scrollModel'
+import type { Asking } from './useAsking'
+import { useFollowing } from './useFollowing'
+
+/** The phones hold the reader's place when earlier messages are added above. */
+const HOLD_PLACE = { minIndexForVisible: 0 }
+
+interface Props {
+  analysisId: string
+  subject: Subject
+  asking: Asking
+  notices: ReactNode
+}
+
+/** The messages. It opens at the last page of them, and adds earlier pages as the reader scrolls up. */
+export function Thread({ analysisId, subject, asking, notices }: Props): ReactElement {
+  const { t } = useTranslation()
+  const { rule, shadow } = usePalette()
+  const messages = useChat(analysisId, (chat) => chat.messages)
+  const replying = useChat(analysisId, (chat) => chat.replying)
+  const [first, setFirst] = useState(() => pageStart(messages, messages.length))
+  const list = useRef<ScrollView>(null)
+  const { following, placed, jumpDown, scrollProps } = useFollowing(list, () => {
+    setFirst(pageStart(messages, first))
+    return first > 0
+  })
+
+  const showNewReply = useEffectEvent(jumpDown)
+  useEffect(() => {
+    if (replying) showNewReply()
+  }, [replying])
+
+  const last = messages.at(-1)
+  return (
+    <View style={[styles.thread, { borderColor: rule }]}>
+      <ScrollView
+        ref={list}
+        testID="thread"
+        tabIndex={0}
+        maintainVisibleContentPosition={HOLD_PLACE}
+        style={!placed && styles.unplaced}
+        contentContainerStyle={styles.content}
+        {...KEYBOARD_HABITS}
+        {...scrollProps}
+      >
+        {messages.slice(first).map((message) => (
+          <MessageRow
+            key={message.id}
+            analysisId={analysisId}
+            message={message}
+            isLast={message === last}
+            canRetry={message === last && asking.canReach}
+          />
+        ))}
+        {!replying && (asking.canAsk || asking.waiting) && (
+          <Questions title={t('assistant.followUps')} offers={followUps(subject, messages)} asking={asking} />
+        )}
+        {notices}
+      </ScrollView>
+      {!following && (
+        <IconButton
+          icon="arrow-down"
+          label={t('assistant.jumpDown')}
+          onPress={jumpDown}
+          style={[styles.jump, { boxShadow: `0 4px 12px ${shadow}` }]}
+        />
+      )}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  thread: { flex: 1, borderTopWidth: 1 },
+  unplaced: { opacity: 0 },
+  content: { gap: SPACE.lg, padding: SPACE.screen },
+  jump: { position: 'absolute', bottom: SPACE.md, alignSelf: 'center' },
+})
