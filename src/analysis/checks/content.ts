@@ -5,6 +5,8 @@ import { imagesByShare } from './images'
 import { coverage, listing } from './measured'
 import { byShare, SHARE_MESSAGES, unlessUnread } from './rules'
 
+const MAX_H1S = 100
+
 function h1Texts(page: PageFacts): string[] {
   return page.headings.filter(({ level }) => level === 1).map(({ text }) => text)
 }
@@ -20,7 +22,9 @@ function keyPhraseIn(key: string, weight: 1 | 2, textsOf: (page: PageFacts) => s
     const measured = { phrase: keyPhrase ?? '' }
     if (texts.length === 0) return red('missing', measured)
     if (keyPhrase === null) return orange('unknown', measured)
-    return holdsPhrase(texts.join(' 0 '), keyPhrase) ? green('ok', measured) : orange('absent', measured)
+    return texts.slice(0, MAX_H1S).some((text) => holdsPhrase(text, keyPhrase))
+      ? green('ok', measured)
+      : orange('absent', measured)
   })
 }
 
