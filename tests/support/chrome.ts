@@ -7,7 +7,9 @@ const COMMANDS = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrom
 
 function findChrome(): string | undefined {
   return [
-    ...(process.env.PATH ?? '').split(delimiter).flatMap((folder) => COMMANDS.map((command) => join(folder, command))),
+    ...(process.env.PATH ?? '')
+      .split(delimiter)
+      .flatMap((folder: string) => COMMANDS.map((command) => join(folder, command))),
     '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
     '/Applications/Chromium.app/Contents/MacOS/Chromium',
     ...[process.env.PROGRAMFILES, process.env.LOCALAPPDATA].flatMap((folder) =>
