@@ -20,21 +20,20 @@ export function finish<T>(work: Work<T>): T {
 export function createSlicer(checkpoint: () => void): <T>(work: Work<T>) => Promise<T> {
   let sliceStart = Date.now()
   let pause: Promise<void> | null = null
-  const breathe = (): Promise<void> =>
-    (pause ??= new Promise((resume) => {
-      setTimeout(() => {
-        pause = null
-        sliceStart = Date.now()
-        resume()
-      }, 0)
-    }))
+  // The clock may be set back while the work runs.
+  const isSliceOver = (): boolean => Math.abs(Date.now() - sliceStart) >= SLICE_MS
+  const breathe = async (): Promise<void> => {
+    await new Promise((resume) => setTimeout(resume, 0))
+    pause = null
+    sliceStart = Date.now()
+  }
 
   return async (work) => {
     for (;;) {
+      while (isSliceOver()) await (pause ??= breathe())
       checkpoint()
       const step = work.next()
       if (step.done) return step.value
-      if (Date.now() - sliceStart >= SLICE_MS) await breathe()
     }
   }
 }

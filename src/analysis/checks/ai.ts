@@ -2,7 +2,7 @@ import { parseJson } from '../json'
 import { check, green, orange, red } from './check'
 import { imagesByShare } from './images'
 import { listing } from './measured'
-import { byShare, SAMPLE_MESSAGES, SHARE_MESSAGES, unlessUnread } from './rules'
+import { byShare, fromCss, SAMPLE_MESSAGES, SHARE_MESSAGES } from './rules'
 
 const WRAPPER_START = /^(?:(?:\/\/|\/\*)?\s*(?:<!\[CDATA\[|<!--)(?:\s*\*\/)?\s*)+/
 const WRAPPER_END = /(?:(?:\/\/|\/\*)?\s{0,8}(?:\]\]>|-->)(?:\s{0,8}\*\/)?\s{0,8}){1,2}$/
@@ -31,10 +31,10 @@ export const ai = [
 
   check('imageDimensions', 2, SHARE_MESSAGES, ({ page }) => imagesByShare(page, (image) => image.reservesSpace)),
 
-  check('fontDisplay', 1, SAMPLE_MESSAGES, ({ styles: { fonts }, unreadStyles }) =>
-    // A family has a rule for each weight: all of them count, and it is named once.
-    unlessUnread(unreadStyles, byShare(fonts.withoutDisplay, fonts.total, listing([...new Set(fonts.withoutDisplay)]))),
-  ),
+  check('fontDisplay', 1, SAMPLE_MESSAGES, (evidence) => {
+    const { withoutDisplay, total } = evidence.styles.fonts
+    return fromCss(evidence, byShare(withoutDisplay, total))
+  }),
 
   check('jsonLdPresent', 2, ['ok', 'microdata', 'missing'], ({ page }) => {
     const count = page.jsonLd.length

@@ -6,6 +6,8 @@ import { coverage, listing } from './measured'
 import { byShare, SHARE_MESSAGES, unlessUnread } from './rules'
 
 const MAX_H1S = 100
+/** An unclosed title or heading holds the rest of the page. */
+const MAX_SEARCHED = 2000
 
 function h1Texts(page: PageFacts): string[] {
   return page.headings.filter(({ level }) => level === 1).map(({ text }) => text)
@@ -22,7 +24,7 @@ function keyPhraseIn(key: string, weight: 1 | 2, textsOf: (page: PageFacts) => s
     const measured = { phrase: keyPhrase ?? '' }
     if (texts.length === 0) return red('missing', measured)
     if (keyPhrase === null) return orange('unknown', measured)
-    return texts.slice(0, MAX_H1S).some((text) => holdsPhrase(text, keyPhrase))
+    return texts.slice(0, MAX_H1S).some((text) => holdsPhrase(text.slice(0, MAX_SEARCHED), keyPhrase))
       ? green('ok', measured)
       : orange('absent', measured)
   })

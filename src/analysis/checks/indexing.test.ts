@@ -17,6 +17,7 @@ const failures = (serve) => [
   ['an unlabelled page', serve('\n<!-- x -->\n<HTML><body>Not found'), 'red invalid'],
   ['a redirect to the home page', serve(redirect('/')), 'red invalid'],
   ...[401, 403, 429].map((status) => [`${status}`, serve({ status }), 'red refused', { status }]),
+  ['a challenge', serve({ status: 202, headers: { 'x-amzn-waf-action': 'challenge' } }), 'red refused'],
   ['503', serve({ status: 503 }), 'red unreachable'],
   ['no connection', serve({ error: 'network' }), 'red unreachable'],
 ]

@@ -11,8 +11,9 @@ export const indexing = [
     3,
     ['ok', 'trainingBlocked', 'noFile', 'closedFile', 'aiBlocked', 'searchBlocked', 'unknown'],
     ({ robots: { state, status, blocked } }) => {
-      if (state === 'unreachable' || status === 429) return orange('unknown')
-      if (state !== 'found') return green(state === 'refused' ? 'closedFile' : 'noFile')
+      if (status === 401 || status === 403) return green('closedFile')
+      if (state === 'unreachable' || state === 'refused') return orange('unknown')
+      if (state !== 'found') return green('noFile')
 
       const search = crawlersAmong(blocked, 'search')
       const hidden = [...search, ...crawlersAmong(blocked, 'aiSearch')]

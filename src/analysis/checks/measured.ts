@@ -27,7 +27,9 @@ export function bounded(measured: Measured): Measured {
   return safe
 }
 
-export function listing(offenders: string[]): Measured {
+/** Names each offender once, so that one icon that a page repeats doesn't fill the list. */
+export function listing(items: string[]): Measured {
+  const offenders = [...new Set(items)]
   return offenders.length > 0 ? { offenders, offenderCount: offenders.length } : {}
 }
 

@@ -1,6 +1,6 @@
 import { check, green, orange, red } from './check'
 import { coverage, listing } from './measured'
-import { byFinding, FINDING_MESSAGES, unlessUnread } from './rules'
+import { byFinding, FINDING_MESSAGES, fromCss } from './rules'
 
 const PHONE_WIDTH = 480
 
@@ -28,22 +28,23 @@ export const mobile = [
     return fits && zooms ? green('ok', { viewport }) : orange(fits ? 'noZoom' : 'unfit', { viewport })
   }),
 
-  check('fixedWidth', 2, ['ok', 'elements', 'page', 'unknown'], ({ page, styles: { wide }, unreadStyles }) => {
-    const { fixedWidth } = readViewport(page.viewport ?? '')
-    const root = fixedWidth === null ? wide.root : [`viewport width=${fixedWidth}`, ...wide.root]
-    if (root.length > 0) return red('page', listing([...root, ...wide.elements]))
-    if (wide.elements.length > 0) return orange('elements', listing(wide.elements))
-    return unlessUnread(unreadStyles, green('ok'))
+  check('fixedWidth', 2, ['ok', 'elements', 'page', 'unknown'], (evidence) => {
+    const { root, elements } = evidence.styles.wide
+    const { fixedWidth } = readViewport(evidence.page.viewport ?? '')
+    const whole = fixedWidth === null ? root : [`viewport width=${fixedWidth}`, ...root]
+    if (whole.length > 0) return red('page', listing([...whole, ...elements]))
+    return fromCss(evidence, elements.length > 0 ? orange('elements', listing(elements)) : green('ok'))
   }),
 
-  check('tapTargets', 1, ['ok', 'small', 'unknown'], ({ styles: { smallTargets }, unreadStyles }) =>
-    smallTargets.length > 0 ? orange('small', listing(smallTargets)) : unlessUnread(unreadStyles, green('ok')),
-  ),
+  check('tapTargets', 1, ['ok', 'small', 'unknown'], (evidence) => {
+    const { smallTargets } = evidence.styles
+    return fromCss(evidence, smallTargets.length > 0 ? orange('small', listing(smallTargets)) : green('ok'))
+  }),
 
-  check('fontSize', 1, ['ok', 'some', 'body', 'unknown'], ({ styles: { smallText }, unreadStyles }) => {
-    if (smallText.body.length > 0) return red('body', listing([...smallText.body, ...smallText.other]))
-    if (smallText.other.length > 0) return orange('some', listing(smallText.other))
-    return unlessUnread(unreadStyles, green('ok'))
+  check('fontSize', 1, ['ok', 'some', 'body', 'unknown'], (evidence) => {
+    const { body, other } = evidence.styles.smallText
+    if (body.length > 0) return fromCss(evidence, red('body', listing([...body, ...other])))
+    return fromCss(evidence, other.length > 0 ? orange('some', listing(other)) : green('ok'))
   }),
 
   check('manifest', 1, [...FINDING_MESSAGES, 'nameless', 'notLinked', 'unknown'], ({ manifest }) => {

@@ -44,6 +44,7 @@ const minification = (kind) => [
 
 const coding = (value, more) => ({ headers: { 'content-encoding': value }, ...more })
 const afterThree = (tags, files) => ({ body: many(3, TAGS.jpeg) + tags, files })
+const untyped = (start) => ({ headers: { 'content-type': 'binary/octet-stream' }, body: start.padEnd(9 * KB, 'x') })
 const HEAVY = image(200 * KB)
 const JPEG = image(8 * KB, 'image/jpeg')
 
@@ -115,6 +116,13 @@ checkCases('optimization', {
       { total: 4 },
     ],
     ['negotiated', serving('jpeg', ({ accept }) => (accept.includes('image/webp') ? image(9 * KB) : JPEG)), 'green ok'],
+    [
+      'modern, with no type declared',
+      serving('jpeg', ...['RIFF\x10\x24\0\0WEBP', '\0\0\0\x1cftypavif'].map(untyped)),
+      'green ok',
+      { total: 2 },
+    ],
+    ['dated, with no type declared', serving('jpeg', untyped('GIF89a')), 'orange some'],
     ['unreachable', serving('jpeg', { error: 'network' }), 'orange unknown'],
   ],
 })

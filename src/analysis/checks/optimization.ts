@@ -1,6 +1,7 @@
 import type { Evidence } from '../evidence'
 import { KB, LIMITS } from '../gather/limits'
 import type { ImageFact } from '../page'
+import { resolveUrl } from '../url'
 import { check, green, orange, red, type Verdict } from './check'
 import { byShare, SAMPLE_MESSAGES, sampleByShare, SHARE_MESSAGES } from './rules'
 
@@ -14,13 +15,13 @@ function byCount(count: number, limit: number): Verdict<'ok' | 'many'> {
 }
 
 /** The images that lazy loading would help: each file once, and none that is small or a drawing. */
-function deferrable({ page, images }: Evidence): ImageFact[] {
-  const drawings = images.read.filter(({ type }) => type === 'image/svg+xml')
+function deferrable({ page, base, images }: Evidence): ImageFact[] {
+  const drawings = images.read.filter(({ type }) => type === 'image/svg+xml').map(({ url }) => url)
   const seen = new Set<string>()
   return page.images.filter(({ url, ignored, small }) => {
     if (ignored || small || seen.has(url) || NOT_WORTH_DEFERRING.test(url)) return false
     seen.add(url)
-    return !drawings.some((drawing) => drawing.url.endsWith(url))
+    return drawings.length === 0 || !drawings.includes(resolveUrl(url, base) ?? '')
   })
 }
 

@@ -1,4 +1,4 @@
-import type { Finding, Sample } from '../evidence'
+import type { Evidence, Finding, Sample } from '../evidence'
 import type { Measured } from '../report'
 import { green, orange, red, type Verdict } from './check'
 import { coverage, listing } from './measured'
@@ -23,6 +23,14 @@ export function unlessUnread<Message extends string>(
 ): Verdict<Message | 'unknown'> {
   if (verdict.status !== 'green' || unread.length === 0) return verdict
   return orange('unknown', { ...verdict.measured, unread: unread.length, ...listing(unread) })
+}
+
+/** A verdict on the page's CSS, which says how much of that was read. */
+export function fromCss<Message extends string>(
+  { stylesheets, unreadStyles }: Evidence,
+  verdict: Verdict<Message>,
+): Verdict<Message | 'unknown'> {
+  return unlessUnread(unreadStyles, { ...verdict, measured: { ...verdict.measured, ...coverage(stylesheets) } })
 }
 
 /** Judges fetched files by share. Those that couldn't be had stay in the total, so that they never cause a red. */

@@ -2,8 +2,7 @@ import type { CodeFile, Evidence, ImageFile, Sample } from '../evidence'
 import { isMinified, registersServiceWorker, scanStyles, type PageFacts } from '../page'
 import { appliesOnPhone } from '../page/css/media'
 import { distinctUrls, type Resolved } from './addresses'
-import { mediaType } from './answer'
-import { isFile, textOf } from './body'
+import { imageType, isFile, textOf } from './body'
 import { LIMITS } from './limits'
 import { fileSize, PLANS } from './plans'
 import { takeSample } from './sample'
@@ -71,6 +70,6 @@ export function gatherImages(session: Session, pageUrl: string, images: Resolved
   return takeSample(distinctUrls(images), LIMITS.filesOfAKind, async (url) => {
     const answer = await session.fetch(url, pageUrl, PLANS.image)
     if (!isFile(answer)) return null
-    return { url, bytes: fileSize(answer.headers) ?? answer.body.length, type: mediaType(answer.headers) }
+    return { url, bytes: fileSize(answer.headers) ?? answer.body.length, type: imageType(answer) }
   })
 }

@@ -6,7 +6,7 @@ import { PLANS } from './plans'
 import { takeSample } from './sample'
 import type { Session } from './session'
 
-const MAY_BE_REQUIRED = /sitemap|favicon|\.(?:xml|txt|gz|ico)(?:\?|$)/i
+const MAY_BE_REQUIRED = /site-?map|favicon|\b(?:feed|rss|atom)\b|\.(?:xml|txt|gz|ico)(?:\?|$)/i
 
 const STATE_AFTER: Record<Failure, Link['state'] | null> = {
   redirects: 'broken',

@@ -1,7 +1,7 @@
 import type { Finding, ManifestFinding, RobotsFinding } from '../evidence'
 import { parseJson } from '../json'
 import { originOf, resolveUrl } from '../url'
-import type { Answer, Reply } from './answer'
+import { isChallenge, type Answer, type Reply } from './answer'
 import { isFile, openingOf, textOf } from './body'
 import { LIMITS } from './limits'
 import { robotsUrlOf } from './page'
@@ -16,9 +16,10 @@ const REFUSALS = [401, 403, 429]
 function findingOf(url: string, answer: Answer, fits: (reply: Reply) => boolean = () => true): Finding {
   // Crawlers take a file behind too many redirects for a missing one.
   if ('failure' in answer) return { state: answer.failure === 'redirects' ? 'invalid' : 'unreachable', url }
-  const { status } = answer
+  const { status, headers } = answer
+  if (REFUSALS.includes(status) || isChallenge(headers)) return { state: 'refused', url, status }
   if (status === 200) return { state: isFile(answer) && fits(answer) ? 'found' : 'invalid', url, status }
-  return { state: REFUSALS.includes(status) ? 'refused' : status >= 500 ? 'unreachable' : 'missing', url, status }
+  return { state: status >= 500 ? 'unreachable' : 'missing', url, status }
 }
 
 interface Search {
