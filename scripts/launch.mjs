@@ -8,7 +8,7 @@ const commands = {
   analyze: async (args) =>
     (await (await import('./launch/bundle.mjs')).loadBundled('scripts/analyze/index.ts')).main(args),
   bench: (args) => runNode(tsx('scripts/bench/index.ts', ...args)),
-  screenshots: (args) => runNode(tsx('scripts/screenshots.ts', ...args)),
+  screenshots: (args) => runNode(tsx('tests/screenshots.ts', ...args)),
   test: async (args) => (await import('./launch/test.mjs')).runSteps(args),
 }
 

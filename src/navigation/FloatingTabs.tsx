@@ -14,8 +14,7 @@ const ICONS: Record<keyof TabParams, IconName> = {
   Settings: 'options-outline',
 }
 const DISC = 46
-/** The disc rises this far over the bar's edge, which leaves room for the label. */
-const LIFT = 3
+const INSET = 2
 
 function Disc({ x }: { x: number }): ReactElement {
   const slide = useAnimatedStyle(() => ({
@@ -77,8 +76,8 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADIUS.card,
   },
-  disc: { position: 'absolute', top: -LIFT, left: 0, width: DISC, height: DISC, borderRadius: RADIUS.round },
+  disc: { position: 'absolute', top: INSET, left: 0, width: DISC, height: DISC, borderRadius: RADIUS.round },
   tab: { flex: 1, alignItems: 'center' },
-  icon: { height: DISC, marginTop: -LIFT, justifyContent: 'center' },
-  label: { marginTop: 1, letterSpacing: 0, textTransform: 'none' },
+  icon: { height: DISC, marginTop: INSET, justifyContent: 'center' },
+  label: { letterSpacing: 0, textTransform: 'none' },
 })

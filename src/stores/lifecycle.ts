@@ -1,4 +1,5 @@
 import { watchConnection } from '../api/connectivity'
+import { watchSuspension } from '../api/suspension'
 import { repository } from '../storage'
 import { eraseAssistant, forgetChats, hydrateAssistant } from './assistantLifecycle'
 import { hideRuns, showRuns, useHistoryStore } from './historyStore'
@@ -11,7 +12,12 @@ export async function hydrate(): Promise<void> {
   const { isNewInstall, settings, runs } = await repository.open()
   useSettingsStore.setState(settings)
   showRuns(runs)
-  watchConnection((online) => useOnlineStore.setState({ online }))
+  // A run that loses the network on our side would blame the site for every request that fails, so it is cancelled.
+  watchSuspension(() => void cancelRun())
+  watchConnection((online) => {
+    useOnlineStore.setState({ online })
+    if (!online) void cancelRun()
+  })
   await hydrateAssistant(isNewInstall)
 }
 

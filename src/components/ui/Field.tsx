@@ -19,7 +19,7 @@ export function Field({ label, hideLabel, icon, error, trailing, onFocus, onBlur
   const palette = usePalette()
   const { fontFamily, fontSize } = fontOf('body', useTextScale())
   const [focused, setFocused] = useState(false)
-  const borderColor = error ? palette.red : focused ? palette.accent : palette.border
+  const borderColor = error ? palette.red : focused ? palette.main : palette.border
   return (
     <View style={styles.field}>
       {!hideLabel && (

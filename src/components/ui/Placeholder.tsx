@@ -20,7 +20,7 @@ export function Placeholder({ icon, title, text, children }: Props): ReactElemen
       <Type variant="heading" role="heading" center>
         {title}
       </Type>
-      <Type variant="small" color="secondary" center>
+      <Type variant="small" color="secondary" center style={styles.text}>
         {text}
       </Type>
       {children}
@@ -30,4 +30,5 @@ export function Placeholder({ icon, title, text, children }: Props): ReactElemen
 
 const styles = StyleSheet.create({
   placeholder: { alignItems: 'center', gap: SPACE.md, paddingVertical: 2 * SPACE.screen },
+  text: { marginBottom: SPACE.sm },
 })
