@@ -50,8 +50,9 @@ export interface PageFacts {
 /** The main text in blocks, with whitespace as written. */
 export interface PageText {
   blocks: string[]
-  /** The blocks with a `|` in place of each link's text: all of them, and those in `<main>` and in an `<article>`. */
-  prose: { all: string[]; main: string[]; article: string[] }
+  /** The blocks that aren't wholly a link, with a `|` in place of each link's text, and the element that holds each. */
+  prose: string[]
+  holders: PageElement[]
 }
 
 export type StyleSource = { href: string; media: string | null } | { css: string; media: string | null }

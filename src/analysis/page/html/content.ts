@@ -1,5 +1,5 @@
 import type { HeadingFact, PageText } from '../facts'
-import { AROUND_MAIN_TEXT, HIDDEN, IN_ARTICLE, IN_BUTTON, IN_HEADING, IN_LINK, IN_MAIN } from './context'
+import { AROUND_MAIN_TEXT, HIDDEN, IN_BUTTON, IN_HEADING, IN_LINK } from './context'
 import { collapse } from './tags'
 import type { PageElement } from './tree'
 
@@ -8,12 +8,12 @@ const MAX_HEADING = 2000
 
 /** Gathers the main text in blocks, and the headings with what follows each. */
 export class Content {
-  readonly text: PageText = { blocks: [], prose: { all: [], main: [], article: [] } }
+  readonly text: PageText = { blocks: [], prose: [], holders: [] }
   readonly headings: HeadingFact[] = []
   private block = ''
   /** The block without its links' text, once it has a link. */
   private prose: string | null = null
-  private blockContext = 0
+  private holder: PageElement | null = null
   private heading: HeadingFact | null = null
   private headingIsLink = true
   /** Headings that no text has followed yet, from the highest rank down. */
@@ -27,14 +27,15 @@ export class Content {
     this.headings.push(this.heading)
   }
 
-  addText(text: string, context: number): void {
+  addText(text: string, element: PageElement): void {
+    const { context } = element
     if (context & IN_HEADING) this.addToHeading(text, context)
     if (context & OUTSIDE_MAIN_TEXT) return
     if (!(context & IN_HEADING) && (this.heading !== null || this.waiting.length > 0)) this.satisfyHeadings()
     if (context & IN_LINK) this.prose = `${this.prose ?? this.block}|`
     else if (this.prose !== null) this.prose += text
     this.block += text
-    this.blockContext = context
+    if (this.holder === null || element.depth < this.holder.depth) this.holder = element
   }
 
   addSpace(): void {
@@ -54,14 +55,14 @@ export class Content {
   endBlock(): void {
     if (this.heading !== null) this.addToHeading(' ', IN_LINK)
     if (this.block === '') return
-    const { blocks, prose } = this.text
+    const { blocks, prose, holders } = this.text
     const withoutLinks = this.prose ?? this.block
     blocks.push(this.block)
     if (withoutLinks !== '|') {
-      prose.all.push(withoutLinks)
-      if (this.blockContext & IN_MAIN) prose.main.push(withoutLinks)
-      if (this.blockContext & IN_ARTICLE) prose.article.push(withoutLinks)
+      prose.push(withoutLinks)
+      holders.push(this.holder!)
     }
+    this.holder = null
     this.block = ''
     this.prose = null
   }

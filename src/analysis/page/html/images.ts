@@ -5,7 +5,8 @@ import { attribute, isFilled, keyword, type Tag } from './tags'
 import type { PageElement } from './tree'
 
 const LAZY_SET = /^data-(?:lazy-?)?srcset$/
-const LAZY_URL = /^(?:data-(?:[\w-]+-)?(?:src|lazy|lazyload|lazysrc|original|echo)|lazy-?src|nitro-lazy-src)$/
+const LAZY_URL =
+  /^(?:data-(?:[\w-]+-)?(?:src|lazy|lazyload|lazysrc|original|echo)|lazy-?(?:src|source)|nitro-lazy-src)$/
 const DECODABLE = /^(?:|image\/(?:avif|webp|jpe?g|png|apng|gif|svg\+xml))$/
 const CANDIDATE = /[\s,]*(\S*[^\s,])(?:,+(?=\s|$)|([^,]*))/y
 const PIXELS = /^(\d*\.?\d+)\s*(?:px)?$/

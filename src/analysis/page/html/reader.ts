@@ -71,7 +71,7 @@ export class PageReader {
     if (tree.atBoundary) content.endBlock()
     tree.atBoundary = false
     element.ownText += length
-    content.addText(text, context)
+    content.addText(text, element)
   }
 
   rawText({ tag, context }: PageElement, text: string): void {

@@ -1,7 +1,7 @@
 import type { Work } from '../../work'
 import { inBatches } from './batches'
 import { HIRAGANA, INVISIBLE, KANJI, KATAKANA, LETTERS, UNSPACED } from './letters'
-import { LANGUAGES, stopLanguages } from './stopWords'
+import { isUnit, LANGUAGES, stopLanguages } from './stopWords'
 
 /** A distinct word of the text, or a mark that no phrase runs across. */
 interface Term {
@@ -16,8 +16,10 @@ interface Term {
 const MAX_TERMS = 100_000
 const MAX_LETTERS = 60
 const ELISION = "(?:[cdjlmnst]|[a-z]{0,6}qu|(?:a|da|de|ne|su|que)ll|un|quest)'"
+/** A number with its Japanese counter, such as 2号機: one term, so that the counter can't become the phrase. */
+const COUNTED = `[0-9\\uff10-\\uff19]{1,12}[${KANJI}]{1,2}(?![${KANJI}])`
 const TOKEN = new RegExp(
-  `${ELISION}(?=[${LETTERS}])|[${LETTERS}]+(?:[-'._][${LETTERS}]+){0,8}|[${KANJI}]+|[${KATAKANA}]+|[${HIRAGANA}]+|\\S`,
+  `${ELISION}(?=[${LETTERS}])|${COUNTED}|[${LETTERS}]+(?:[-'._][${LETTERS}]+){0,8}|[${KANJI}]+|[${KATAKANA}]+|[${HIRAGANA}]+|\\S`,
   'g',
 )
 const IS_WORD = new RegExp(`^[${LETTERS}${KANJI}${KATAKANA}${HIRAGANA}]`)
@@ -103,7 +105,7 @@ function fittingLanguage(terms: Term[]): number {
 }
 
 function isContentWord(word: string, language: number): boolean {
-  if (word.length > MAX_LETTERS || stopLanguages(word) & language || NUMBER.test(word)) return false
+  if (word.length > MAX_LETTERS || stopLanguages(word) & language || NUMBER.test(word) || isUnit(word)) return false
   return UNSPACED.test(word) ? JAPANESE_CANDIDATE.test(word) : word.length >= 3 && !word.endsWith("'")
 }
 
