@@ -102,6 +102,12 @@ checkCases('content', {
     ],
   ],
   imageAlt: [
+    [
+      'one file, repeated',
+      { body: many(7, () => '<img src="a.png">') },
+      'red some',
+      { failing: 7, offenders: ['a.png'], offenderCount: 1 },
+    ],
     ['a tracker', { body: '<img src="t.gif" width="1" height="1">' }, 'green none'],
     [
       'an empty alt',

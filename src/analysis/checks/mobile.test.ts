@@ -1,4 +1,4 @@
-import { SHELL } from '../../../tests/support/cannedSite'
+import { many, SHELL } from '../../../tests/support/cannedSite'
 import { checkCases } from '../../../tests/support/checkCases'
 
 const viewport = (content) => ({ viewport: `<meta name="viewport" content="${content}">` })
@@ -24,6 +24,12 @@ checkCases('mobile', {
     ['none', { viewport: '' }, 'red missing'],
   ],
   fixedWidth: [
+    [
+      '31 stylesheets',
+      { head: many(31, (n) => `<link rel="stylesheet" href="/${n}.css">`), otherwise: {} },
+      'green ok',
+      { checked: 30, found: 31 },
+    ],
     ['480 px', styled('.box{width:480px}'), 'green ok'],
     ['481 px', styled('.box{width:481px}'), 'orange elements', { offenderCount: 1 }],
     ['with a max-width', styled('.box{width:900px;max-width:100%}'), 'green ok'],
