@@ -2,9 +2,15 @@
 import { installMissing } from './launch/install.mjs'
 import { expo, runNode, tsx } from './launch/run.mjs'
 
+const hasDesktop = process.platform !== 'linux' || process.env.DISPLAY || process.env.WAYLAND_DISPLAY
+const browser = process.stdout.isTTY && hasDesktop ? {} : { BROWSER: 'none' }
+
+/** With no phone to serve, Expo need neither download its debugger nor announce itself on the network. */
+const noPhones = { EXPO_UNSTABLE_HEADLESS: '1' }
+
 const commands = {
-  start: (args) => runNode(expo('start', '--web', ...args)),
-  web: (args) => runNode(expo('start', '--web', '--localhost', ...args)),
+  start: (args) => runNode(expo('start', '--web', ...args), browser),
+  web: (args) => runNode(expo('start', '--web', '--localhost', ...args), { ...browser, ...noPhones }),
   analyze: async (args) =>
     (await (await import('./launch/bundle.mjs')).loadBundled('scripts/analyze/index.ts')).main(args),
   bench: (args) => runNode(tsx('scripts/bench/index.ts', ...args)),

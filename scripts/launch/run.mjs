@@ -10,8 +10,8 @@ export const expo = (...args) => tool('expo/bin/cli', ...args)
 export const tsx = (...args) => ['--import', 'tsx', ...args]
 
 /** Runs Node in the project's folder and gives its exit code. It ends when this process is told to. */
-export function runNode(args) {
-  const env = { EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1', ...process.env }
+export function runNode(args, defaults = {}) {
+  const env = { EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1', ...defaults, ...process.env }
   const child = spawn(process.execPath, [...process.execArgv, ...args], { cwd: ROOT, env, stdio: 'inherit' })
   const signals = ['SIGINT', 'SIGTERM', 'SIGHUP']
   const stop = () => child.kill()
