@@ -23,7 +23,7 @@ export function RunRow({ run, named, action }: Props): ReactElement {
   const details = [run.score === null && outcome, named && date].filter(Boolean).join(' · ')
   return (
     <RuledRow
-      label={[named && heading, date, outcome].filter(Boolean).join(', ')}
+      label={[heading, details, run.score !== null && outcome].filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('Result', { analysisId: run.id })}
       leading={<ScoreBadge score={run.score} icon={run.status === 'failed' ? 'alert' : 'stop-outline'} />}
       trailing={action ? null : undefined}

@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { Pressable, StyleSheet, View } from 'react-native'
 import { SIZE, SPACE, usePalette } from '../../theme'
 import { Icon } from './Icon'
 import { Touch, type TouchProps } from './Touch'
 
 interface Props extends TouchProps {
+  /** Tappable too, but not spoken: `label` repeats the children's texts in order, then says what this shows. */
   leading?: ReactNode
   /** A chevron by default. */
   trailing?: ReactNode
@@ -15,10 +16,15 @@ interface Props extends TouchProps {
 /** A tappable row over a thin rule. Its children stack between what leads and what trails. */
 export function RuledRow({ leading, trailing, action, children, style, ...touch }: Props): ReactElement {
   const { rule } = usePalette()
+  const { disabled, onPress, onPressIn } = touch
   return (
     <View style={[styles.rule, { borderColor: rule }]}>
+      {leading ? (
+        <Pressable aria-hidden tabIndex={-1} {...{ disabled, onPress, onPressIn }} style={styles.leading}>
+          {leading}
+        </Pressable>
+      ) : null}
       <Touch {...touch} style={[styles.row, style]}>
-        {leading}
         <View style={styles.texts}>{children}</View>
         {trailing === undefined ? <Icon name="chevron-forward" size={16} color="secondary" /> : trailing}
       </Touch>
@@ -37,5 +43,6 @@ const styles = StyleSheet.create({
     minHeight: SIZE.row,
     paddingVertical: SPACE.md,
   },
+  leading: { alignSelf: 'stretch', justifyContent: 'center', paddingRight: SPACE.md },
   texts: { flex: 1, gap: 2 },
 })

@@ -13,7 +13,8 @@ export function ChangeRow({ analysisId, change }: { analysisId: string; change: 
     { when: t('compare.older'), status: change.before.status, line: measuredLine(t, change.before) },
     { when: t('compare.newer'), status: change.after.status, line: measuredLine(t, change.after) },
   ]
-  const spoken = sides.map(({ when, status, line }) => `${when}: ${t(`status.${status}`)}, ${line}`).join(' ')
+  const lines = sides.map(({ when, line }) => `${when} · ${line}`)
+  const spoken = [...lines, ...sides.map(({ when, status }) => `${when}: ${t(`status.${status}`)}.`)].join(' ')
   return (
     <CheckRow analysisId={analysisId} check={change.after} spoken={spoken}>
       {sides.map(({ when, status, line }) => (

@@ -20,7 +20,7 @@ export function SectionList({ analysis }: { analysis: Analysis }): ReactElement 
         return (
           <Collapsible
             key={section}
-            label={`${name}, ${t('score.label', { score })}, ${passed}`}
+            label={`${name}, ${passed}, ${t('score.label', { score })}`}
             startsOpen={false}
             leading={<ScoreBadge score={score} />}
             header={
@@ -37,7 +37,7 @@ export function SectionList({ analysis }: { analysis: Analysis }): ReactElement 
                 key={check.checkKey}
                 analysisId={analysis.id}
                 check={check}
-                spoken={`${t(`status.${check.status}`)}, ${measuredLine(t, check)}`}
+                spoken={`${measuredLine(t, check)} ${t(`status.${check.status}`)}`}
                 leading={
                   <View style={styles.dot}>
                     <StatusDot status={check.status} />

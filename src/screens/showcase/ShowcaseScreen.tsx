@@ -23,7 +23,11 @@ function SiteRow({ site, ...touch }: RowProps): ReactElement {
   const score = useTargetOf(site.url)?.scored[0]?.score ?? null
   const spoken = score === null ? t('showcase.notRun') : t('score.label', { score })
   return (
-    <RuledRow label={`${site.name}, ${spoken}`} leading={<ScoreBadge score={score} />} {...touch}>
+    <RuledRow
+      label={`${site.name}, ${readableUrl(site.url)}, ${spoken}`}
+      leading={<ScoreBadge score={score} />}
+      {...touch}
+    >
       <Type variant="strong">{site.name}</Type>
       <Type variant="small" color="secondary" numberOfLines={1}>
         {readableUrl(site.url)}
