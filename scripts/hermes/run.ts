@@ -76,7 +76,7 @@ export async function runOnHermes<T>(module: string, job: string, input: unknown
     const file = join(folder, 'job.js')
     writeFileSync(file, `var JOB = ${JSON.stringify(job)}, INPUT = ${JSON.stringify(json)};\n${code}`)
     const vm = join(dirname(load.resolve('hermes-engine-cli/package.json')), BINARIES[process.platform] ?? '')
-    const { stdout, stderr, error } = spawnSync(vm, ['-w', '-O', file], {
+    const { stdout, stderr, error } = spawnSync(vm, ['-w', '-O', '-Xmicrotask-queue', file], {
       encoding: 'utf8',
       maxBuffer: 2 ** 28,
       env: { ...process.env, LC_ALL: 'C.UTF-8' },

@@ -6,6 +6,7 @@ import { Box } from './box'
 import { Cascade } from './cascade'
 import { hasSmallText, tooSmallToTap, tooWide } from './faults'
 import { Matcher } from './matching'
+import { appliesOnPhone } from './media'
 import { readSheet, type SheetListener } from './sheet'
 
 const STEPS_PER_PAUSE = 4000
@@ -20,7 +21,7 @@ export function* scanStyles(page: PageFacts, sheets: { css: string; media: strin
 
   const cascade = new Cascade(matcher)
   const fonts: StyleFacts['fonts'] = { total: 0, withoutDisplay: [] }
-  let sawEverySheet = sheets.length >= page.styles.length
+  let sawEverySheet = sheets.filter(mayApply).length >= page.styles.filter(mayApply).length
   const listener: SheetListener = {
     block: (scope, text) => (scope.selectors === '@font-face' ? addFont(fonts, text) : cascade.addRule(scope, text)),
     layer: (name) => cascade.addLayer(name),
@@ -33,6 +34,10 @@ export function* scanStyles(page: PageFacts, sheets: { css: string; media: strin
 
   const boxes = yield* styleElements(page.elements, cascade, matcher)
   return { ...(yield* findSizeFaults(boxes)), smallText: yield* findSmallText(boxes, sawEverySheet), fonts }
+}
+
+function mayApply({ media }: { media: string | null }): boolean {
+  return appliesOnPhone(media) !== false
 }
 
 function addFont(fonts: StyleFacts['fonts'], declarations: string): void {

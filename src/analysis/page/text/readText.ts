@@ -12,11 +12,13 @@ const MIN_CONTENT = 200
 
 /** Counts the words of the main text, and finds its key phrase. */
 export function* readText({ text }: PageFacts): Work<TextFacts> {
-  return { words: yield* countWords(text.blocks), keyPhrase: yield* findKeyPhrase(yield* topicalBlocks(text)) }
+  const { content, inZone } = yield* topicalBlocks(text)
+  const keyPhrase = (yield* findKeyPhrase(content)) ?? (yield* findKeyPhrase(inZone))
+  return { words: yield* countWords(text.blocks), keyPhrase }
 }
 
-/** The blocks that say what the page is about: those in `<main>` or else in `<article>`, without the furniture. */
-function* topicalBlocks({ prose, holders }: PageText): Work<string[]> {
+/** The blocks in `<main>`, or else in an `<article>`, and those of them that aren't furniture. */
+function* topicalBlocks({ prose, holders }: PageText): Work<{ content: string[]; inZone: string[] }> {
   let present = 0
   for (let at = 0; at < holders.length; at++) present |= holders[at]!.context
   const zone = present & IN_MAIN || present & IN_ARTICLE
@@ -35,7 +37,7 @@ function* topicalBlocks({ prose, holders }: PageText): Work<string[]> {
     contentLength += prose[at]!.length
   }
   // With next to nothing left, what looked like furniture is the content: a forum's comments, say.
-  return contentLength >= MIN_CONTENT ? content : inZone
+  return { content: contentLength >= MIN_CONTENT ? content : [], inZone }
 }
 
 function isFurniture(element: PageElement, known: Map<PageElement, boolean>): boolean {
