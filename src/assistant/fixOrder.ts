@@ -1,4 +1,4 @@
-import { isUnmeasured, type CheckResult, type Report } from '../analysis/report'
+import { isUnmeasured, offendersOf, type CheckResult, type Report } from '../analysis/report'
 import { STATUS_VALUE } from '../analysis/score'
 
 /** One piece of work: a check, and the other checks that fail only because it does. */
@@ -7,6 +7,8 @@ export interface Fix {
   followers: CheckResult[]
   /** Whether it keeps the page, or its text, out of search or AI search. */
   blocking: boolean
+  /** Whether it rests on a guess, or is something that many good sites have no use for. */
+  optional: boolean
 }
 
 /** When the element is missing, the checks on its content fail with it. */
@@ -18,12 +20,8 @@ const FOLLOWERS: Record<string, string[]> = {
 }
 
 /** What fails on a page that is empty until its scripts run. */
-const NEED_TEXT = [
-  ...['singleH1', 'headingOrder', 'headingParagraphs', 'internalLinks', 'landmarks'],
-  ...['keyPhraseInTitle', 'keyPhraseInH1', 'keyPhraseInDescription'],
-]
+const NEED_TEXT = ['singleH1', 'headingOrder', 'headingParagraphs', 'keyPhraseInH1', 'internalLinks', 'landmarks']
 
-/** Checks that rest on a guess, or that many good sites have no use for. */
 const OPTIONAL = /^(keyPhraseIn\w+|manifest|serviceWorker)$/
 
 /** Whether the checks describe a bot challenge or an error page, and not the page that was asked for. */
@@ -40,31 +38,35 @@ function blockingKeys({ notices, checks }: Report): string[] {
   ]
 }
 
+function isFixedByViewport(check: CheckResult): boolean {
+  return check.checkKey === 'fixedWidth' && offendersOf(check).some((offender) => offender.startsWith('viewport '))
+}
+
 function followerKeys({ checkKey, status }: CheckResult, report: Report): string[] {
   if (checkKey === 'wordCount' && report.notices.includes('needsJavaScript')) return NEED_TEXT
+  if (checkKey === 'viewport') return report.checks.some(isFixedByViewport) ? ['fixedWidth'] : []
   return status === 'red' || checkKey === 'jsonLdPresent' ? (FOLLOWERS[checkKey] ?? []) : []
 }
 
-function lostWeight(check: CheckResult): number {
-  return check.weight * (1 - STATUS_VALUE[check.status])
+function lostWeight({ check, followers }: Fix): number {
+  return [check, ...followers].reduce((sum, { weight, status }) => sum + weight * (1 - STATUS_VALUE[status]), 0)
 }
 
 /** The work to do: what keeps the page out of search, then the most points. An unmeasured check is no fault. */
 export function fixOrder(report: Report): Fix[] {
   const blocking = blockingKeys(report)
-  const urgency = ({ checkKey }: CheckResult) =>
-    blocking.includes(checkKey) ? blocking.indexOf(checkKey) : blocking.length + Number(OPTIONAL.test(checkKey))
+  const urgency = ({ check, optional }: Fix) =>
+    blocking.includes(check.checkKey) ? blocking.indexOf(check.checkKey) : blocking.length + Number(optional)
   const faults = report.checks
     .filter((check) => check.status !== 'green' && !isUnmeasured(check))
     .filter((check) => !isWrongPage(report) || check.checkKey === 'statusCode')
-    .sort((a, b) => urgency(a) - urgency(b) || lostWeight(b) - lostWeight(a) || b.weight - a.weight)
 
-  const taken = new Set<CheckResult>()
   const fixes = faults.map((check): Fix => {
-    const keys = taken.has(check) ? [] : followerKeys(check, report)
-    const followers = faults.filter((other) => keys.includes(other.checkKey) && !taken.has(other))
-    followers.forEach((follower) => taken.add(follower))
-    return { check, followers, blocking: blocking.includes(check.checkKey) }
+    const keys = followerKeys(check, report)
+    const followers = faults.filter((other) => keys.includes(other.checkKey))
+    return { check, followers, blocking: blocking.includes(check.checkKey), optional: OPTIONAL.test(check.checkKey) }
   })
-  return fixes.filter(({ check }) => !taken.has(check))
+  return fixes
+    .filter(({ check }) => !fixes.some(({ followers }) => followers.includes(check)))
+    .sort((a, b) => urgency(a) - urgency(b) || lostWeight(b) - lostWeight(a) || b.check.weight - a.check.weight)
 }

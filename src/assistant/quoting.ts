@@ -1,6 +1,6 @@
 /** Control, direction and tag characters, which a reader of "What is sent" could not see. */
 const INVISIBLE = /[\0-\x1f\x7f-\x9f\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]|\udb40[\udc00-\udc7f]/g
-const LOOKS_LIKE_ADDRESS = /^\W?(?:\.{0,2}\/|www\.)|:\/\/|\?[^=]*=/
+const LOOKS_LIKE_ADDRESS = /^\W?(?:\.{0,2}\/|www\.)|:\/\/|\?[^=]*=|\w[./]\w[^?]*\?\w/
 
 function withoutQuery(word: string): string {
   return LOOKS_LIKE_ADDRESS.test(word) ? word.replace(/#.*/, '').replace(/\?.+/, '?…') : word

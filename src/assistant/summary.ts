@@ -9,7 +9,7 @@ import {
   type Section,
 } from '../analysis/report'
 import { bandOf, pointsToGain, scoreOf } from '../analysis/score'
-import { fixOrder, isWrongPage, type Fix } from './fixOrder'
+import { fixOrder, isWrongPage } from './fixOrder'
 import { byteLength } from './limits'
 import { pageText, quoted } from './quoting'
 import type { Subject } from './suggestions'
@@ -54,7 +54,7 @@ const NOTICE_MEANINGS: Record<Notice, string> = {
   blockedSearch: 'robots.txt forbids a search engine to read the page, whatever its score. That may be on purpose.',
   blockedAi: 'robots.txt forbids an AI search crawler to read the page. That may be on purpose.',
   needsJavaScript:
-    'The page has almost no text until JavaScript runs. We run none, nor do most AI crawlers; Google does. Visitors may see text, headings and links that the checks report as missing.',
+    'The HTML has almost no text, so scripts probably add it. We run none, nor do most AI crawlers; Google does. If visitors see the text, the fix for wordCount is to send it in the HTML (server rendering), not to write more.',
 }
 
 const SECTION_NAMES: Record<Section, string> = {
@@ -92,9 +92,19 @@ function overview(report: Report): string[] {
   ]
 }
 
-function scoreAfter(fixes: Fix[], { checks }: Report): number {
-  const fixed = fixes.map((fix) => fix.check)
+function scoreAfter(fixed: CheckResult[], { checks }: Report): number {
   return scoreOf(checks.map((check) => (fixed.includes(check) ? { ...check, status: 'green' } : check)))
+}
+
+function pointsOf(some: CheckResult[], { checks }: Report): string {
+  return some.reduce((sum, check) => sum + pointsToGain(check, checks), 0).toFixed(1)
+}
+
+function unmeasured(report: Report): string[] {
+  const checks = report.checks.filter(isUnmeasured)
+  const heading = `Not measured, so neither a fault nor a pass: ${keysOf(checks)}`
+  if (checks.length === 0) return [heading]
+  return [heading, `That holds back ${pointsOf(checks, report)} points, which the page may deserve.`]
 }
 
 function plan(report: Report): string[] {
@@ -102,21 +112,32 @@ function plan(report: Report): string[] {
   const fixes = fixOrder(report)
   if (fixes.length === 0) return ['Fix order: nothing to fix.']
 
-  const lines = fixes.slice(0, RANKED_FIXES).map(({ check, followers, blocking }, index) => {
-    const more = followers.reduce((sum, follower) => sum + pointsToGain(follower, report.checks), 0)
+  const lines = fixes.slice(0, RANKED_FIXES).map(({ check, followers, blocking, optional }, index) => {
+    const more = pointsOf(followers, report)
     return [
       `${index + 1}. ${check.checkKey} +${pointsToGain(check, report.checks)}`,
-      blocking ? ', first because of the notice' : '',
-      followers.length > 0 ? `; the same work can win up to ${more.toFixed(1)} more in ${keysOf(followers)}` : '',
+      blocking ? ', ahead of the rest because of its notice' : '',
+      optional ? ', optional' : '',
+      followers.length > 0 ? `; the same work can win up to ${more} more in ${keysOf(followers)}` : '',
     ].join('')
   })
   const first = fixes.slice(0, 3)
+  const [least, most] = [
+    scoreAfter(
+      first.map((fix) => fix.check),
+      report,
+    ),
+    scoreAfter(
+      first.flatMap((fix) => [fix.check, ...fix.followers]),
+      report,
+    ),
+  ]
   const later = fixes.slice(RANKED_FIXES).map((fix) => fix.check)
   return [
     'Fix order, with the points to gain:',
     ...lines,
     ...(later.length > 0 ? [`Then: ${keysOf(later)}`] : []),
-    `With the first ${first.length} green, the score is at least ${scoreAfter(first, report)}.`,
+    `Score after the first ${first.length}: ${least === most ? least : `${least} to ${most}`}`,
   ]
 }
 
@@ -146,23 +167,31 @@ function cut(measured: Measured, { items, length }: Detail): Measured {
   return kept
 }
 
-function checkLine(check: CheckResult, report: Report, words: CheckWords, detail: Detail): string {
-  const measured = cut(check.measured, detail)
+/** The values that the finding doesn't already give. Those of an unmeasured check would read as faults. */
+function furtherValues(check: CheckResult, finding: string): string[] {
+  const values = Object.entries(check.measured).filter(
+    ([, value]) => typeof value !== 'string' || !finding.includes(value),
+  )
+  return values.length === 0 || isUnmeasured(check) ? [] : [quoted(Object.fromEntries(values))]
+}
+
+function checkLine(full: CheckResult, report: Report, words: CheckWords, detail: Detail): string {
+  const check = { ...full, measured: cut(full.measured, detail) }
   const canGain = check.status !== 'green' && !isUnmeasured(check) && !isWrongPage(report)
+  const finding = detail.sentence ? words.finding(check) : ''
   return [
     check.checkKey,
     words.name(check.checkKey),
     statusOf(check) + (canGain ? ` +${pointsToGain(check, report.checks)}` : ''),
-    detail.sentence ? quoted(words.finding({ ...check, measured })) : check.messageKey,
-    ...(Object.keys(measured).length > 0 ? [quoted(measured)] : []),
+    finding ? quoted(finding) : check.messageKey,
+    ...furtherValues(check, finding),
   ].join(' | ')
 }
 
 /** All that the provider learns of an analysis. It holds no HTML, and text from the page only inside JSON quotes. */
 export function summarize(subject: Subject, words: CheckWords): string {
   const { report } = subject
-  const unmeasured = `Not measured, so neither a fault nor a pass: ${keysOf(report.checks.filter(isUnmeasured))}`
-  const head = [overview(report), plan(report), [unmeasured], history(subject)].map((lines) => lines.join('\n'))
+  const head = [overview(report), plan(report), unmeasured(report), history(subject)].map((lines) => lines.join('\n'))
 
   let summary = ''
   for (const [faults, passes] of LEVELS) {

@@ -1,6 +1,7 @@
 import type { IncomingMessage, ServerResponse } from 'node:http'
 import { text as readText } from 'node:stream/consumers'
 import { setTimeout as pause } from 'node:timers/promises'
+import { PROVIDERS, type Provider } from '../../src/assistant/conversation'
 import { serve } from './server'
 
 /*
@@ -13,8 +14,8 @@ import { serve } from './server'
  *   // type providers.openai.key into Settings; any other key gets the provider's 401
  */
 
-type Name = 'openai' | 'mistral'
 type Refusal = { status: number; body: unknown; headers?: Record<string, string> }
+type ChatBody = { model: string; messages: { role: string; content: string }[]; [field: string]: unknown }
 
 export interface Scripted {
   /** A string is text, an object is a whole event, and a promise holds the stream until it resolves. */
@@ -28,11 +29,11 @@ export interface Scripted {
 
 const ORIGINS = { openai: 'https://api.openai.com', mistral: 'https://api.mistral.ai' }
 
-const openaiError = (status, code, message, param = null): Refusal => ({
+const openaiError = (status: number, code: string | null, message: string, param: string | null = null): Refusal => ({
   status,
   body: { error: { message, type: status >= 500 ? 'server_error' : 'invalid_request_error', param, code } },
 })
-const mistralError = (status, type, message): Refusal => ({
+const mistralError = (status: number, type: string, message: unknown): Refusal => ({
   status,
   body: { object: 'error', message, type, param: null, code: null },
 })
@@ -64,8 +65,8 @@ const RULES = {
     extraFields: ['store'],
     models: [{ id: 'gpt-6-luna' }, { id: 'text-embedding-3-small' }, { id: 'gpt-4.1-nano' }, { id: 'o-standin' }],
     refusesEffort: ['gpt-4.1-nano', 'o-standin'],
-    badKey: (key) => openaiError(401, 'invalid_api_key', `Incorrect API key provided: ${key.slice(0, 8)}***.`),
-    invalid: (field) => openaiError(400, 'unsupported_value', `Unsupported value: '${field}'`, field),
+    badKey: (key: string) => openaiError(401, 'invalid_api_key', `Incorrect API key provided: ${key.slice(0, 8)}***.`),
+    invalid: (field: string) => openaiError(400, 'unsupported_value', `Unsupported value: '${field}'`, field),
   },
   mistral: {
     key: 'standinMistral0123456789',
@@ -78,27 +79,27 @@ const RULES = {
     })),
     refusesEffort: ['mistral-large-latest'],
     badKey: () => ({ status: 401, body: { detail: 'Unauthorized' } }),
-    invalid: (field) => mistralError(422, 'invalid_request_error', { detail: [{ loc: ['body', field] }] }),
+    invalid: (field: string) => mistralError(422, 'invalid_request_error', { detail: [{ loc: ['body', field] }] }),
   },
 }
 
 /** One event of a provider's stream. */
-export function chunkOf(name: Name, delta: object, finishReason: string | null = null) {
+export function chunkOf(name: Provider, delta: object, finishReason: string | null = null) {
   return {
     id: 'standin-1',
     object: 'chat.completion.chunk',
     created: 1_800_000_000,
-    model: RULES[name].models[0].id,
+    model: 'standin',
     choices: [{ index: 0, delta, finish_reason: finishReason }],
   }
 }
 
 /** The first field of a request that the provider would refuse, or that the app has promised not to send. */
-function faultIn(name: Name, body): string | undefined {
+function faultIn(name: Provider, body: ChatBody): string | undefined {
   const rules = RULES[name]
   const known = ['model', 'messages', 'stream', 'reasoning_effort', rules.limit, ...rules.extraFields]
   const [instruction, ...turns] = body.messages ?? []
-  const isSound = (message, role) =>
+  const isSound = (message: ChatBody['messages'][number] | undefined, role: string) =>
     message?.role === role && message.content?.trim() && Object.keys(message).length === 2
   const inOrder = turns.length % 2 === 1 && turns.every((turn, at) => isSound(turn, at % 2 ? 'assistant' : 'user'))
   if (!isSound(instruction, rules.instructionRole) || !inOrder || turns.length > 20) return 'messages'
@@ -114,14 +115,14 @@ function answer(response: ServerResponse, { status, body, headers }: Refusal) {
   response.end(isPage ? body : JSON.stringify(body))
 }
 
-async function startProvider(name: Name) {
+async function startProvider(name: Provider) {
   const rules = RULES[name]
   const state = {
     key: rules.key,
     /** The coming replies. Test takes one too. Once they run out, every reply is a short greeting. */
     script: [] as Scripted[],
     /** Every chat request, also the refused ones. */
-    chats: [] as { headers: IncomingMessage['headers']; body: any }[],
+    chats: [] as { headers: IncomingMessage['headers']; body: ChatBody }[],
     /** Every event that was streamed. */
     events: [] as object[],
     models: [...rules.models] as { id: string }[],
@@ -182,11 +183,12 @@ async function startProvider(name: Name) {
 }
 
 /** A `fetch` that sends each provider's requests to its loopback address, and refuses any other. */
-export function fetchVia(addresses: Partial<Record<Name, string>>) {
+export function fetchVia(addresses: Partial<Record<Provider, string>>) {
   return (url: string, init: RequestInit) => {
-    const name = Object.keys(addresses).find((provider) => url.startsWith(`${ORIGINS[provider]}/`))
-    if (!name) throw new Error(`No stand-in for ${url}`)
-    return fetch(url.replace(ORIGINS[name], addresses[name]), init)
+    const name = PROVIDERS.find((provider) => url.startsWith(`${ORIGINS[provider]}/`))
+    const address = name && addresses[name]
+    if (!name || !address) throw new Error(`No stand-in for ${url}`)
+    return fetch(url.replace(ORIGINS[name], address), init)
   }
 }
 
