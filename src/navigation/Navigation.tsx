@@ -29,7 +29,8 @@ function Tabs(): ReactElement {
       tabBar={(props) => <FloatingTabs {...props} />}
     >
       <Tab.Screen name="Analyze" component={HomeScreen} />
-      <Tab.Screen name="History" component={HistoryScreen} />
+      {/* Mounted at launch, so that a long history opens at once. */}
+      <Tab.Screen name="History" component={HistoryScreen} options={{ lazy: false }} />
       <Tab.Screen name="Showcase" component={ShowcaseScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>

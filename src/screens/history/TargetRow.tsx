@@ -2,14 +2,14 @@ import { useNavigation } from '@react-navigation/native'
 import { useRef, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable'
 import { Delta } from '../../components/Delta'
 import { ScoreBadge } from '../../components/ScoreBadge'
-import { IconButton, RuledRow, Type } from '../../components/ui'
+import { Icon, IconButton, RuledRow, Type } from '../../components/ui'
 import { formatDelta } from '../../i18n/formats'
 import type { TargetGroup } from '../../stores/targetGroups'
-import { SPACE } from '../../theme'
+import { SPACE, usePalette } from '../../theme'
 import { latestChange } from './historyModel'
-import { SwipeToDelete } from './SwipeToDelete'
 
 interface Props {
   group: TargetGroup
@@ -19,6 +19,8 @@ interface Props {
 export function TargetRow({ group, onDelete }: Props): ReactElement {
   const { t } = useTranslation()
   const navigation = useNavigation()
+  const palette = usePalette()
+  const swipe = useRef<SwipeableMethods>(null)
   // In a browser, the click that ends a drag would also open the row.
   const dragged = useRef(false)
   const { displayName: name, normalizedUrl } = group.target
@@ -34,7 +36,21 @@ export function TargetRow({ group, onDelete }: Props): ReactElement {
   ]
 
   return (
-    <SwipeToDelete onSwipe={() => onDelete(group)} onDrag={() => (dragged.current = true)}>
+    <Swipeable
+      ref={swipe}
+      overshootRight={false}
+      childrenContainerStyle={{ backgroundColor: palette.canvas }}
+      onSwipeableOpenStartDrag={() => (dragged.current = true)}
+      onSwipeableOpen={() => {
+        swipe.current?.close()
+        onDelete(group)
+      }}
+      renderRightActions={() => (
+        <View style={[styles.behind, { backgroundColor: palette.red }]}>
+          <Icon name="trash-outline" color="onStatus" />
+        </View>
+      )}
+    >
       <RuledRow
         label={spoken.filter(Boolean).join(', ')}
         onPressIn={() => (dragged.current = false)}
@@ -65,10 +81,11 @@ export function TargetRow({ group, onDelete }: Props): ReactElement {
           {change !== null && <Delta value={change} variant="label" />}
         </View>
       </RuledRow>
-    </SwipeToDelete>
+    </Swipeable>
   )
 }
 
 const styles = StyleSheet.create({
+  behind: { width: 80, alignItems: 'center', justifyContent: 'center' },
   facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.sm },
 })
