@@ -32,9 +32,9 @@ interface Detail {
 const FULL: Detail = { items: 5, length: 200, sentence: true }
 const SHORT: Detail = { items: 2, length: 100, sentence: true }
 const BRIEF: Detail = { items: 1, length: 60, sentence: false }
-const NUMBERS: Detail = { items: 0, length: 0, sentence: false }
+const BARE: Detail = { items: 0, length: 0, sentence: false }
 
-/** The detail for faults and for passes, richest first. The last holds no text from the checks, so it always fits. */
+/** The detail for faults and for passes, richest first. The last holds no measured values, so it always fits. */
 const LEVELS: [faults: Detail, passes: Detail][] = [
   [FULL, FULL],
   [{ ...FULL, items: 3 }, FULL],
@@ -42,7 +42,9 @@ const LEVELS: [faults: Detail, passes: Detail][] = [
   [SHORT, { ...FULL, sentence: false }],
   [{ ...SHORT, items: 1 }, BRIEF],
   [BRIEF, BRIEF],
-  [NUMBERS, NUMBERS],
+  [BRIEF, BARE],
+  [{ ...BRIEF, items: 0, length: 10 }, BARE],
+  [BARE, BARE],
 ]
 
 const NOTICE_MEANINGS: Record<Notice, string> = {
@@ -158,11 +160,10 @@ function history({ report, previous }: Subject): string[] {
 
 function cut(measured: Measured, { items, length }: Detail): Measured {
   const kept: Measured = {}
-  for (const [field, value] of Object.entries(measured)) {
+  for (const [field, value] of length === 0 ? [] : Object.entries(measured)) {
     if (typeof value === 'number') kept[field] = value
-    else if (length === 0 || value.length === 0) continue
     else if (typeof value === 'string') kept[field] = pageText(value, length)
-    else kept[field] = value.slice(0, items).map((item) => pageText(item, length))
+    else if (items > 0) kept[field] = value.slice(0, items).map((item) => pageText(item, length))
   }
   return kept
 }

@@ -3,6 +3,7 @@ import { test } from 'node:test'
 import { NOTICES } from '../../src/analysis/report'
 import { byteLength } from '../../src/assistant/limits'
 import { instructionFor } from '../../src/assistant/prompt'
+import { summarize } from '../../src/assistant/summary'
 import { LANGUAGE_NAMES } from '../../src/i18n'
 import { many, ORIGIN } from '../support/cannedSite'
 import { NOINDEX, reportOf, summaryOf } from './subjects'
@@ -84,7 +85,10 @@ test('the instruction asks for the interface language after the summary', () => 
 
 test('the summary stays under 12 KB in every language, whatever the page holds', async () => {
   const perfect = await reportOf({ body: many(3, (at) => `<img src="/${at}.png">`) })
-  const previous = { ...perfect, checks: perfect.checks.map((check) => ({ ...check, status: 'orange' })) }
+  const previous = {
+    ...perfect,
+    checks: perfect.checks.map((check) => ({ ...check, status: 'orange', messageKey: 'unknown' })),
+  }
   for (const letter of ['a', '語', '🙂', '<', '\ud800']) {
     for (const length of [20, 60, 2000]) {
       const text = letter.repeat(length)
@@ -97,9 +101,10 @@ test('the summary stays under 12 KB in every language, whatever the page holds',
       }))
       const notices = NOTICES.slice(2)
       const report = { ...perfect, title: text, finalUrl: text, requestedUrl: `a${text}`, notices, checks }
-      for (const language of Object.keys(LANGUAGE_NAMES)) {
-        const summary = summaryOf(report, { previous, language })
-        assert.ok(byteLength(summary) < 12_000, `${language} ${letter} ${length}: ${byteLength(summary)}`)
+      const translated = Object.keys(LANGUAGE_NAMES).map((language) => summaryOf(report, { previous, language }))
+      const wordy = summarize({ report, previous }, { name: () => '語'.repeat(16), finding: () => '語'.repeat(60) })
+      for (const summary of [...translated, wordy]) {
+        assert.ok(byteLength(summary) < 12_000, `${letter} ${length}: ${byteLength(summary)}`)
         assert.equal(summary.match(/ \| red \+/g).length, 49)
       }
     }
