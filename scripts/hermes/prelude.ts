@@ -17,3 +17,16 @@ Object.assign(globalThis, {
   setTimeout: (callback: () => void, delay = 0) => (delay < LONG_MS ? runSoon(callback, 0) : undefined),
   clearTimeout: (timer?: number) => timer !== undefined && cancel(timer),
 })
+
+// The phones' Hermes has this; the older VM doesn't.
+Object.assign(Promise, {
+  allSettled: (promises: unknown[]) =>
+    Promise.all(
+      promises.map((promise) =>
+        Promise.resolve(promise).then(
+          (value) => ({ status: 'fulfilled', value }),
+          (reason: unknown) => ({ status: 'rejected', reason }),
+        ),
+      ),
+    ),
+})

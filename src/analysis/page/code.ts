@@ -7,15 +7,17 @@ export function* isMinified(text: string): Work<boolean> {
   const code = text.trim()
   let lines = 1
   let whitespace = 0
+  let { length } = code
   for (let at = 0; at < code.length; at += CHUNK) {
-    // Carriage returns are left out, so that a file's line ends don't change its verdict.
     const chunk = code.slice(at, at + CHUNK)
     const breaks = count(chunk, '\n')
+    // Carriage returns are left out, so that a file's line ends don't change its verdict.
+    length -= count(chunk, '\r')
     lines += breaks
     whitespace += breaks + count(chunk, ' ') + count(chunk, '\t')
     yield
   }
-  return code.length / lines > 500 || whitespace < code.length * 0.05
+  return (length - (lines - 1)) / lines > 500 || whitespace < length * 0.05
 }
 
 function count(text: string, character: string): number {

@@ -13,7 +13,7 @@ export interface Tag {
   kind: number
   isEnd: boolean
   selfClosing: boolean
-  /** By lower-case name, with entities as written: `attribute` decodes them. */
+  /** By lower-case name. Only ids, keywords and `style` are decoded here; `attribute` decodes any. */
   attributes: Attributes
   /** The first ARIA role in lower case, or `''`. */
   role: string
@@ -21,6 +21,8 @@ export interface Tag {
 }
 
 const MAX_ATTRIBUTES = 256
+/** Other attributes can hold megabytes of escaped data that no check reads. */
+const DECODED_AT_ONCE = /^(?:class|id|for|style|rel|role|type|name|property|aria-labelledby)$/
 const NAME = /<(\/?)([a-zA-Z][^\t\n\f\r />]*)/y
 const ATTRIBUTE =
   /[\t\n\f\r /]*([^\t\n\f\r />][^\t\n\f\r />=]*)(?:[\t\n\f\r ]*=[\t\n\f\r ]*(?:"([^"]*)"?|'([^']*)'?|([^\t\n\f\r >]*)))?/y
@@ -38,7 +40,10 @@ export function readTag(html: string, at: number): Tag | null {
     const match = ATTRIBUTE.exec(html)
     if (match === null) break
     position = ATTRIBUTE.lastIndex
-    if (count < MAX_ATTRIBUTES) attributes[match[1]!.toLowerCase()] ??= match[2] ?? match[3] ?? match[4] ?? ''
+    if (count >= MAX_ATTRIBUTES) continue
+    const name = match[1]!.toLowerCase()
+    const value = match[2] ?? match[3] ?? match[4] ?? ''
+    attributes[name] ??= value.includes('&') && DECODED_AT_ONCE.test(name) ? decodeHTMLAttribute(value) : value
   }
 
   const bracket = html.indexOf('>', position)
@@ -61,7 +66,7 @@ export function makeTag(name: string, attributes: Attributes, at: number): Tag {
 export function attribute(tag: Tag, name: string): string | null {
   const value = tag.attributes[name]
   if (value === undefined) return null
-  return value.includes('&') ? decodeHTMLAttribute(value) : value
+  return value.includes('&') && !DECODED_AT_ONCE.test(name) ? decodeHTMLAttribute(value) : value
 }
 
 /** An attribute that holds one keyword, in lower case; `''` if it is missing. */
