@@ -6,7 +6,7 @@ import { FONTS, TYPE_SCALE, type TypeVariant } from './typeScale'
 
 export { MOTION, RADIUS, SIZE, SPACE } from './metrics'
 export { PALETTES, type ColorName, type Palette } from './palette'
-export { FONTS, type TypeVariant } from './typeScale'
+export { BOLD_FALLBACK, FONTS, isBold, type TypeVariant } from './typeScale'
 
 export const PaletteContext = createContext<Palette>(PALETTES.light)
 

@@ -1,4 +1,4 @@
-import { Platform } from 'react-native'
+import { Platform, type TextStyle } from 'react-native'
 
 /** A browser needs a fallback named for the glyphs that our fonts lack; the phones find their own. */
 const face = (name: string): string => (Platform.OS === 'web' ? `${name}, system-ui, sans-serif` : name)
@@ -8,6 +8,13 @@ export const FONTS = {
   regular: face('Manrope_500Medium'),
   bold: face('Manrope_700Bold'),
   mono: Platform.select({ ios: 'Menlo', default: 'monospace' }),
+}
+
+/** Goes with a bold font. A browser needs it to take the fallback's bold for Japanese, and to leave ours as it is. */
+export const BOLD_FALLBACK = Platform.OS === 'web' ? ({ fontWeight: '700', fontSynthesis: 'none' } as TextStyle) : {}
+
+export function isBold(variant: TypeVariant): boolean {
+  return ['display', 'bold'].includes(TYPE_SCALE[variant].font)
 }
 
 export const TYPE_SCALE = {
