@@ -40,6 +40,8 @@ export interface PageFacts {
   landmarks: { main: boolean; nav: boolean; header: boolean; footer: boolean }
   /** Visible buttons and fields, and a short selector such as `input#email` for each one that has no name. */
   controls: { total: number; unlabeled: string[] }
+  /** The ids that a `<label for>` with text names. */
+  labelledIds: string[]
   /** A meta tag, anywhere, names a known encoding. */
   hasMetaCharset: boolean
   text: PageText

@@ -63,7 +63,6 @@ export class Box implements FontSizes {
 
   private winner(property: string): Source | undefined {
     const { sources } = this
-    if (sources.length === 0) return undefined
     const important = `!${property}`
     let normal: Source | undefined
     for (let at = 0; at < sources.length; at++) {
@@ -83,7 +82,7 @@ export class Box implements FontSizes {
   }
 
   private setFontSize(): void {
-    const source = this.winner('font-size')
+    const source = this.sources.length > 0 ? this.winner('font-size') : undefined
     const value = source === undefined ? BROWSER_FONT_SIZES.get(this.element.tag.name) : this.value('font-size')
     if (value === undefined) return
     const size = source?.unsure ? NaN : toFontSize(value, this)

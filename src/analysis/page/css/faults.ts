@@ -1,6 +1,5 @@
 import { IN_BUTTON, IN_LABEL, IN_LINK } from '../html/context'
-import { isField } from '../html/controls'
-import { BLOCK } from '../html/kinds'
+import { BLOCK, FIELD } from '../html/kinds'
 import { keyword } from '../html/tags'
 import type { Box } from './box'
 
@@ -45,7 +44,7 @@ function isPositioned(box: Box): boolean {
 /** Width and height do nothing to an inline box. */
 function takesSize(box: Box): boolean {
   const display = box.value('display')
-  if (box.element.depth <= 1 || isField(box.element.tag)) return true
+  if (box.element.depth <= 1 || box.element.tag.kind & FIELD) return true
   if (display === '' ? box.element.tag.kind & BLOCK : display !== 'inline' && display !== 'contents') return true
   return isPositioned(box) || /left|right/.test(box.value('float')) || /flex|grid/.test(box.parent!.value('display'))
 }
@@ -53,7 +52,7 @@ function takesSize(box: Box): boolean {
 /** The declaration that makes a link, button or field too small for a finger, if one does. */
 export function tooSmallToTap(box: Box, labelledIds: ReadonlySet<string | undefined>): string | null {
   const { tag, context } = box.element
-  if (isField(tag)) {
+  if (tag.kind & FIELD) {
     const type = keyword(tag, 'type')
     // A tap on its label works a checkbox too, and a slider's thumb is larger than its track.
     const labelled = (context & IN_LABEL) !== 0 || labelledIds.has(tag.attributes.id)

@@ -17,14 +17,25 @@ export class Matcher {
   limit = Infinity;
 
   *learn(elements: PageElement[]): Work<void> {
-    const byTag = new Map<Tag, string[]>()
+    const lists = new Map<string, string[]>()
+    const attributeNames: Record<string, true> = Object.create(null)
+    const seen = new Map<Tag, string[]>()
     for (let at = 0; at < elements.length; at++) {
       const { tag } = elements[at]!
-      let keys = byTag.get(tag)
-      if (keys === undefined) byTag.set(tag, (keys = this.keysOf(tag)))
+      let keys = seen.get(tag)
+      if (keys === undefined) {
+        // Links that differ only in their address share one list, and with it one list of candidate rules.
+        const { attributes } = tag
+        const likeness = attributes.id === undefined ? `${tag.name} ${attributes.class ?? ''}` : `${tag.at}`
+        keys = lists.get(likeness)
+        if (keys === undefined) lists.set(likeness, (keys = this.keysOf(tag)))
+        for (const name in attributes) attributeNames[name] = true
+        seen.set(tag, keys)
+      }
       this.keys.push(keys)
       if (at % 256 === 255) yield
     }
+    for (const name in attributeNames) this.onPage.add(`[${name}`)
   }
 
   matches(selector: Selector, element: PageElement): Answer {
@@ -66,7 +77,6 @@ export class Matcher {
     const classes = tokens(attributes.class)
     for (let at = 0; at < classes.length && at < MAX_CLASSES; at++) keys.push(`.${classes[at]}`)
     for (let at = 0; at < keys.length; at++) this.onPage.add(keys[at]!)
-    for (const attribute in attributes) this.onPage.add(`[${attribute}`)
     return keys
   }
 }

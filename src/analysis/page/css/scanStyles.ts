@@ -17,7 +17,7 @@ const MAX_STEPS = 12_000_000
 /** Finds the faults in the CSS that applies on a phone to the elements of a page. `sheets` are in document order. */
 export function* scanStyles(page: PageFacts, sheets: { css: string; media: string | null }[]): Work<StyleFacts> {
   const matcher = new Matcher()
-  yield* matcher.learn(page.elements)
+  if (sheets.length > 0) yield* matcher.learn(page.elements)
 
   const cascade = new Cascade(matcher)
   const fonts: StyleFacts['fonts'] = { total: 0, withoutDisplay: [] }
@@ -33,7 +33,7 @@ export function* scanStyles(page: PageFacts, sheets: { css: string; media: strin
   }
 
   const boxes = yield* styleElements(page.elements, cascade, matcher)
-  return { ...(yield* findSizeFaults(boxes)), smallText: yield* findSmallText(boxes, sawEverySheet), fonts }
+  return { ...(yield* findSizeFaults(page, boxes)), smallText: yield* findSmallText(boxes, sawEverySheet), fonts }
 }
 
 function mayApply({ media }: { media: string | null }): boolean {
@@ -74,14 +74,14 @@ function* styleElements(elements: PageElement[], cascade: Cascade, matcher: Matc
   return visible
 }
 
-function* findSizeFaults(boxes: Box[]): Work<Pick<StyleFacts, 'wide' | 'smallTargets'>> {
-  const labelledIds = new Set(boxes.map(({ element }) => element.tag.attributes.for).filter(Boolean))
+function* findSizeFaults(page: PageFacts, boxes: Box[]): Work<Pick<StyleFacts, 'wide' | 'smallTargets'>> {
+  const labelledIds = new Set(page.labelledIds)
   const root = new Set<string>()
   const elements = new Set<string>()
   const smallTargets = new Set<string>()
   for (let at = 0; at < boxes.length; at++) {
     const box = boxes[at]!
-    if (at % 32 === 0) yield
+    if (at % 64 === 0) yield
     if (box.sources.length === 0) continue
     const wide = tooWide(box, boxes[0]!.text)
     if (wide !== null) (box.element.depth <= 1 ? root : elements).add(wide)

@@ -1,5 +1,6 @@
 import type { PageFacts } from '../facts'
 import { ARIA_HIDDEN, HIDDEN, IN_BUTTON, IN_LABEL } from './context'
+import { FIELD } from './kinds'
 import { describe, isFilled, keyword, type Tag, tokens } from './tags'
 import type { PageElement } from './tree'
 
@@ -11,12 +12,6 @@ interface Holder {
 interface Control extends Holder {
   tag: Tag
   label: Holder | null
-}
-
-const FIELD_ROLE = /^(?:textbox|searchbox|combobox|slider|spinbutton)$/
-
-export function isField({ name, role }: Tag): boolean {
-  return name === 'input' || name === 'select' || name === 'textarea' || (role !== '' && FIELD_ROLE.test(role))
 }
 
 /** Finds the visible buttons and fields, and what names each. */
@@ -39,7 +34,7 @@ export class Controls {
   openControl({ tag, context, parent }: PageElement): void {
     if (tag.name === 'input' && keyword(tag, 'type') === 'hidden') return
     // What stands inside a button is part of that button.
-    if (parent!.context & IN_BUTTON && !isField(tag)) return
+    if (parent!.context & IN_BUTTON && !(tag.kind & FIELD)) return
     const control: Control = { tag, hasText: false, label: context & IN_LABEL ? this.label : null }
     if (!(parent!.context & IN_BUTTON)) this.button = control
     if (context & (HIDDEN | ARIA_HIDDEN)) return
@@ -58,9 +53,12 @@ export class Controls {
     if (isFilled(tag, 'alt') || hasOwnLabel(tag) || isFilled(tag, 'aria-labelledby')) this.addText(context)
   }
 
-  result(elements: PageElement[]): PageFacts['controls'] {
-    const labelled = new Set<string | undefined>()
-    for (const [id, labels] of this.labelsById) if (labels.some((label) => label.hasText)) labelled.add(id)
+  labelledIds(): string[] {
+    return [...this.labelsById].filter(([, labels]) => labels.some((label) => label.hasText)).map(([id]) => id)
+  }
+
+  result({ elements, labelledIds }: PageFacts): PageFacts['controls'] {
+    const labelled = new Set<string | undefined>(labelledIds)
     let ids: Set<string | undefined> | undefined
     const exists = (id: string): boolean => (ids ??= new Set(elements.map(({ tag }) => tag.attributes.id))).has(id)
     const unlabeled = this.doubtful.filter(

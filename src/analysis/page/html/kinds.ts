@@ -20,6 +20,8 @@ export const HEADING = 1 << 10
 export const FRAME = 1 << 11
 /** A new list item looks through it for an open one to close. */
 export const ITEM_WRAPPER = 1 << 12
+/** A form field, by its name or by its role. */
+export const FIELD = 1 << 13
 
 const HEADINGS = 'h1 h2 h3 h4 h5 h6'
 const TABLE_PARTS = 'caption colgroup col tbody thead tfoot tr td th'
@@ -42,6 +44,7 @@ const NAMES: [number, string][] = [
     small span strong strike sub sup table tt u ul var ${HEADINGS}`,
   ],
   [HEADING, HEADINGS],
+  [FIELD, 'input select textarea'],
   [FRAME, 'html head body frameset'],
   [ITEM_WRAPPER, 'address div p dialog'],
 ]
@@ -51,6 +54,8 @@ for (const [bit, names] of NAMES) {
   for (const name of names.split(/\s+/)) KINDS.set(name, (KINDS.get(name) ?? 0) | bit)
 }
 
-export function kindOf(name: string): number {
-  return KINDS.get(name) ?? 0
+const FIELD_ROLE = /^(?:textbox|searchbox|combobox|slider|spinbutton)$/
+
+export function kindOf(name: string, role: string): number {
+  return (KINDS.get(name) ?? 0) | (role !== '' && FIELD_ROLE.test(role) ? FIELD : 0)
 }

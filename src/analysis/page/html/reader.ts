@@ -3,9 +3,9 @@ import { decodeHTML } from 'entities/decode'
 import type { PageFacts } from '../facts'
 import { Content } from './content'
 import { IN_BUTTON, IN_HEADING, IN_LABEL, IN_SECTION, IN_TEMPLATE, INERT, UNREAD } from './context'
-import { Controls, isField } from './controls'
+import { Controls } from './controls'
 import { readImage, sourceUrl } from './images'
-import { HEADING } from './kinds'
+import { FIELD, HEADING } from './kinds'
 import { readLink, readMeta, readScript, readStyle } from './metadata'
 import { attribute, collapse, type Tag } from './tags'
 import { type PageElement, Tree } from './tree'
@@ -41,6 +41,7 @@ export class PageReader {
     headings: this.content.headings,
     landmarks: { main: false, nav: false, header: false, footer: false },
     controls: { total: 0, unlabeled: [] },
+    labelledIds: [],
     text: this.content.text,
     elements: this.tree.elements,
   }
@@ -49,13 +50,15 @@ export class PageReader {
     const element = this.tree.open(tag)
     if (element === null) return null
     const { context } = element
-    if (context & (IN_BUTTON | IN_LABEL) && !(context & IN_TEMPLATE) && !isField(tag)) this.readControlPart(element)
+    if (context & (IN_BUTTON | IN_LABEL) && !(context & IN_TEMPLATE) && !(tag.kind & FIELD))
+      this.readControlPart(element)
     if (!(context & INERT)) this.readElement(element)
     return element
   }
 
   text(source: string): void {
     const { tree, content } = this
+    if (tree.atBoundary && source.trim() === '') return
     const element = tree.current
     const { context } = element
     const text = source.includes('&') ? decodeHTML(source) : source
@@ -86,7 +89,8 @@ export class PageReader {
     this.content.end()
     page.lang = attribute(page.elements[0]!.tag, 'lang')?.trim() ?? null
     page.viewport = page.viewports[page.viewports.length - 1] ?? null
-    page.controls = this.controls.result(page.elements)
+    page.labelledIds = this.controls.labelledIds()
+    page.controls = this.controls.result(page)
     return page
   }
 
@@ -105,10 +109,16 @@ export class PageReader {
     const { attributes } = tag
     if (tag.role !== '') this.readLandmark(tag.role)
     if (attributes.itemtype !== undefined || attributes.typeof !== undefined) page.hasMicrodata = true
-    if (isField(tag)) this.controls.openControl(element)
+    if (tag.kind & FIELD) this.controls.openControl(element)
     if (tag.kind & HEADING) this.content.openHeading(element)
 
     switch (tag.name) {
+      // Most tags are one of these, and Hermes tries the cases in turn.
+      case 'div':
+      case 'span':
+      case 'td':
+      case 'li':
+        return
       case 'a':
       case 'area':
         if (attributes.href !== undefined) page.links.push(attribute(tag, 'href')!.trim())

@@ -67,6 +67,7 @@ table('image URL', (page) => page.images.map(({ url }) => url), [
 
 table('image traits', ({ images: [image] }) => Object.keys(image).filter((key) => image[key] === true), [
   ['<img src=a width=1 height=1>', ['ignored', 'small', 'reservesSpace']],
+  ['<div style=display:&#32;none><img src=a>', ['ignored']],
   ['<div style="DISPLAY: none"><img src=a>', ['ignored']],
   ['<img data-src=a.jpg width=1 height=1>', ['lazy', 'small', 'reservesSpace']],
   ['<img src=a loading=LAZY width=101 height=50 style="width:100%;height:auto">', ['lazy', 'small', 'reservesSpace']],
@@ -76,7 +77,10 @@ table('image traits', ({ images: [image] }) => Object.keys(image).filter((key) =
   ['<img src=a style="position:absolute">', ['reservesSpace']],
 ])
 
-table('alt', (page) => page.images.map(({ alt }) => alt), [['<img alt=""><img alt><img>', ['', '', null]]])
+table('alt', (page) => page.images.map(({ alt }) => alt), [
+  ['<img alt=""><img alt><img>', ['', '', null]],
+  ['<img alt="a\r\nb">', ['a\nb']],
+])
 
 table('heading text', (page) => page.headings.map(({ text }) => text), [
   ['<h1>A<br>B<span>C</span></h2>D<h2><img alt=Logo></h2>', ['A BC', 'Logo']],

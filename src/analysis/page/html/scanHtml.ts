@@ -21,6 +21,8 @@ export function* scanHtml(text: string): Work<PageFacts> {
 class Scanner {
   readonly reader = new PageReader()
   private position = 0
+  /** Where the run of text at `position` ends. It is searched for once, however many slices the run takes. */
+  private textEnd = 0
   /** Four tags in five repeat an earlier one to the letter, so each is parsed once and then found by its source. */
   private readonly remembered = new Map<string, Tag>()
 
@@ -33,11 +35,14 @@ class Scanner {
     const stop = Math.min(length, this.position + SLICE)
     let at = this.position
     while (at < stop) {
-      let open = html.indexOf('<', at)
-      if (open < 0) open = length
-      if (open - at > SLICE) open = this.next(WORD_END, at + SLICE)
-      if (open > at) reader.text(html.slice(at, open))
-      at = html[open] === '<' ? this.readMarkup(open) : open
+      if (at >= this.textEnd) {
+        const open = html.indexOf('<', at)
+        this.textEnd = open < 0 ? length : open
+      }
+      const { textEnd } = this
+      const end = textEnd - at > SLICE ? Math.min(textEnd, this.next(WORD_END, at + SLICE)) : textEnd
+      if (end > at) reader.text(html.slice(at, end))
+      at = end === textEnd && end < length ? this.readMarkup(end) : end
     }
     this.position = at
     return at < length
@@ -68,11 +73,8 @@ class Scanner {
   }
 
   private readNonTag(at: number): number {
-    const { html, reader } = this
-    const end = this.next(MARKUP, at)
-    if (end === at) return endOfComment(html, at, reader.tree.current.foreign)
-    reader.text(html.slice(at, end))
-    return end
+    this.textEnd = this.next(MARKUP, at)
+    return this.textEnd > at ? at : endOfComment(this.html, at, this.reader.tree.current.foreign)
   }
 
   private next(pattern: RegExp, from: number): number {

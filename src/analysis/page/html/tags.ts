@@ -60,12 +60,13 @@ export function readTag(html: string, at: number): Tag | null {
 export function makeTag(name: string, attributes: Attributes, at: number): Tag {
   const role = attributes.role === undefined ? '' : (keywords(attributes.role)[0] ?? '')
   const context = ownContext(name, role, attributes)
-  return { at, length: 0, name, kind: kindOf(name), isEnd: false, selfClosing: false, attributes, role, context }
+  return { at, length: 0, name, kind: kindOf(name, role), isEnd: false, selfClosing: false, attributes, role, context }
 }
 
 export function attribute(tag: Tag, name: string): string | null {
-  const value = tag.attributes[name]
+  let value = tag.attributes[name]
   if (value === undefined) return null
+  if (value.includes('\r')) value = value.replace(/\r\n?/g, '\n')
   return value.includes('&') && !DECODED_AT_ONCE.test(name) ? decodeHTMLAttribute(value) : value
 }
 

@@ -18,10 +18,13 @@ const MAX_LETTERS = 60
 const ELISION = "(?:[cdjlmnst]|[a-z]{0,6}qu|(?:a|da|de|ne|su|que)ll|un|quest)'"
 /** A number with its Japanese counter, such as 2号機: one term, so that the counter can't become the phrase. */
 const COUNTED = `[0-9\\uff10-\\uff19]{1,12}[${KANJI}]{1,2}(?![${KANJI}])`
+const WORD = `[${LETTERS}]+(?:[-'._][${LETTERS}]+){0,8}`
 const TOKEN = new RegExp(
-  `${ELISION}(?=[${LETTERS}])|${COUNTED}|[${LETTERS}]+(?:[-'._][${LETTERS}]+){0,8}|[${KANJI}]+|[${KATAKANA}]+|[${HIRAGANA}]+|\\S`,
+  `${ELISION}(?=[${LETTERS}])|${COUNTED}|${WORD}|[${KANJI}]+|[${KATAKANA}]+|[${HIRAGANA}]+|\\S`,
   'g',
 )
+/** Gives the same tokens faster, where there is no apostrophe and no Japanese. */
+const PLAIN_TOKEN = new RegExp(`${WORD}|\\S`, 'g')
 const IS_WORD = new RegExp(`^[${LETTERS}${KANJI}${KATAKANA}${HIRAGANA}]`)
 const JAPANESE_CANDIDATE = new RegExp(`^[${KANJI}${KATAKANA}]{2}`)
 const NUMBER = /^[\d\uff10-\uff19]+(?:[.,-]\d+)*[a-zºª]{0,4}$|^[〇一二三四五六七八九十百千万億]+[年月日時分円人個回]?$/
@@ -71,7 +74,8 @@ function* countTerms(blocks: string[]): Work<Term[]> {
   let beforeLast: Term | null = null
 
   yield* inBatches(blocks, ' | ', (batch) => {
-    const tokens = tidy(batch).match(TOKEN) ?? []
+    const tidied = tidy(batch)
+    const tokens = tidied.match(tidied.includes("'") || UNSPACED.test(tidied) ? TOKEN : PLAIN_TOKEN) ?? []
     for (let at = 0; at < tokens.length; at++) {
       const text = tokens[at]!
       let term = byText.get(text)
@@ -93,7 +97,7 @@ function* countTerms(blocks: string[]): Work<Term[]> {
 }
 
 function tidy(text: string): string {
-  return text.normalize('NFC').toLowerCase().replace(INVISIBLE, '').replace(/’/g, "'").replace(/'s\b/g, '')
+  return text.normalize('NFC').toLowerCase().replace(INVISIBLE, '').split('’').join("'").replace(/'s\b/g, '')
 }
 
 function fittingLanguage(terms: Term[]): number {
