@@ -20,7 +20,7 @@ export function RunRow({ run, named, action }: Props): ReactElement {
   const date = formatDate(run.startedAt, i18n.language)
   const outcome = run.score === null ? t(`runStates.${run.status}`) : t('score.label', { score: run.score })
   const heading = named ? run.target.displayName : date
-  const details = [run.score === null && outcome, named && date].filter(Boolean).join(' · ')
+  const details = [run.score === null && outcome, named && date].filter(Boolean).join('\n')
   return (
     <RuledRow
       label={[heading, details, run.score !== null && outcome].filter(Boolean).join(', ')}

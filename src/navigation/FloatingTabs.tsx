@@ -14,7 +14,7 @@ const ICONS: Record<keyof TabParams, IconName> = {
   Settings: 'options-outline',
 }
 const DISC = 46
-const INSET = 2
+const INSET = 5
 
 function Disc({ x }: { x: number }): ReactElement {
   const slide = useAnimatedStyle(() => ({

@@ -26,7 +26,7 @@ const light = {
   redTint: '#fff1f2',
   hero: NAVY,
   heroGlow: '#12284d',
-  bar: 'rgba(255,253,248,0.96)',
+  bar: 'rgba(255,253,248,0.98)',
   scrim: 'rgba(5,13,28,0.6)',
   shadow: 'rgba(7,21,45,0.14)',
 }
@@ -52,7 +52,7 @@ const dark: Palette = {
   redTint: 'rgba(251,113,133,0.12)',
   hero: '#13233f',
   heroGlow: '#1b3157',
-  bar: 'rgba(19,35,63,0.96)',
+  bar: 'rgba(19,35,63,0.98)',
   scrim: 'rgba(0,0,0,0.7)',
   shadow: 'rgba(0,0,0,0.4)',
 }

@@ -13,7 +13,7 @@ export function userOf(page: Page, language = 'en') {
     text: (text: string | RegExp): Locator => page.getByText(text).filter({ visible: true }).first(),
     /** A row whose name begins with this text. */
     row: (start: string): Locator =>
-      page.getByRole('button', { name: new RegExp(`^${start.replace(/[^\p{L}\d ]/gu, '.')}`, 'u') }),
+      page.getByRole('button', { name: new RegExp(`^${start.replace(/[^\p{L}\d ,]/gu, '.')}`, 'u') }),
     tab: (name: string) => page.getByRole('tab', { name: t(`tabs.${name}`) }).click(),
     back: () => button('common.back').click(),
     async analyze(address: string) {

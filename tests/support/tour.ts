@@ -43,6 +43,8 @@ export async function tour(
     }
     await page.getByLabel(t('assistant.settings.key'), { exact: true }).fill(providers.openai.key)
     await stop('settings', page)
+    await button('settings.deleteAll').evaluate((last) => last.scrollIntoView())
+    await stop('settings-end', page)
     await tab('History')
     await stop('history-empty', page)
     await tab('Showcase')
@@ -90,7 +92,7 @@ export async function tour(
     await stop('home', page)
     await tab('History')
     await stop('history', page)
-    await row(SITE).click()
+    await row(`${SITE},`).click()
     await stop('timeline', page)
     await back()
     await tab('Analyze')

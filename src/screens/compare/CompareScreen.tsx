@@ -25,7 +25,7 @@ function Side({ caption, score, startedAt }: { caption: string; score: number; s
       <Type variant="score" color={bandOf(score)}>
         {score}
       </Type>
-      <Type variant="label" color="secondary" center>
+      <Type variant="label" color="secondary" center maxScale={1.2}>
         {formatDate(startedAt, i18n.language)}
       </Type>
     </View>

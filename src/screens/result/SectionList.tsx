@@ -26,7 +26,7 @@ export function SectionList({ analysis }: { analysis: Analysis }): ReactElement 
             header={
               <>
                 <Type variant="number">{name}</Type>
-                <Type variant="small" color="secondary">
+                <Type variant="label" color="secondary">
                   {passed}
                 </Type>
               </>
