@@ -17,8 +17,13 @@ const soup = (...pieces) => fc.array(fc.oneof(...pieces), { maxLength: 40, size:
 const attributes = soup(oneOf(` href=a| HREF="b>c"| href='&amp;&copy=&#65;'| alt| alt = "x"|/| =| "| x="'"|\n`)).map(
   (text) => text.split(' ').slice(0, 4).join(' '),
 )
+const plainAttributes = soup(oneOf(` href="a"| HREF="b"| alt="&lt;"|\nalt=""| x=">"|"|<a y="z"| /`)).map((text) =>
+  text.slice(0, 20),
+)
 const tag = (names) =>
-  fc.tuple(oneOf('||/'), oneOf(names), fc.oneof(fc.constant(''), attributes)).map((parts) => `<${parts.join('')}>`)
+  fc
+    .tuple(oneOf('||/'), oneOf(names), fc.oneof(fc.constant(''), attributes, plainAttributes))
+    .map((parts) => `<${parts.join('')}>`)
 const noise = oneOf('a| b |&lt;|&amp|<|< |>|</>|<!--|-->|--!>|<!-->|<!x>|<?x>|\r\n|"|é')
 
 function* nodesOf(node) {

@@ -5,11 +5,10 @@ import { attribute, isFilled, keyword, type Tag } from './tags'
 import type { PageElement } from './tree'
 
 const LAZY_SET = /^data-(?:lazy-?)?srcset$/
-const LAZY_URL =
-  /^(?:data-(?:[\w-]+-)?(?:src|lazy|lazyload|lazysrc|original|echo)|lazy-?(?:src|source)|nitro-lazy-src)$/
+const LAZY_URL = /^(?:data-(?:[\w-]+-)?(?:src|lazy|lazyload|lazysrc|original|echo)|lazy-(?:src|source)|nitro-lazy-src)$/
 const DECODABLE = /^(?:|image\/(?:avif|webp|jpe?g|png|apng|gif|svg\+xml))$/
 const CANDIDATE = /[\s,]*(\S*[^\s,])(?:,+(?=\s|$)|([^,]*))/y
-const PIXELS = /^(\d*\.?\d+)\s*(?:px)?$/
+const PIXELS = /^\s*\d{1,9}(?:\.\d+)?(?:px)?\s*$/i
 const RESERVING_STYLE = /(?:^|[;\s])(?:aspect-ratio\s*:\s*(?:auto\s+)?[\d.v]|position\s*:\s*(?:absolute|fixed))/i
 const STYLED_SIZE = {
   width: /(?:^|[;\s])width\s*:\s*([^;!]*)/i,
@@ -24,11 +23,12 @@ export function sourceUrl(tag: Tag): string {
 
 export function readImage({ tag, context }: PageElement, pictureUrl: string): ImageFact {
   const deferred = lazyUrl(tag)
-  const style = tag.attributes.style ?? ''
-  const width = sizesOf(tag, 'width')
-  const height = sizesOf(tag, 'height')
-  const declared = [width, height].map((sizes) => Number(PIXELS.exec(sizes[0] ?? '')?.[1])).filter((px) => px >= 0)
-  const largest = declared.length > 0 ? Math.max(...declared) : Infinity
+  const { style, width = '', height = '' } = tag.attributes
+  const styledWidth = style === undefined ? '' : styledSize(style, 'width')
+  const styledHeight = style === undefined ? '' : styledSize(style, 'height')
+  const declared = Math.max(inPixels(styledWidth || width), inPixels(styledHeight || height))
+  const largest = declared < 0 ? Infinity : declared
+  const hasSize = (isLength(width) || isLength(styledWidth)) && (isLength(height) || isLength(styledHeight))
   // A lazy-loader's placeholder may be declared at one pixel, and still stands for a real image.
   const isTracker = largest <= 1 && deferred === ''
   return {
@@ -37,14 +37,18 @@ export function readImage({ tag, context }: PageElement, pictureUrl: string): Im
     ignored: (context & HIDDEN) !== 0 || isTracker,
     lazy: keyword(tag, 'loading') === 'lazy' || deferred !== '',
     small: largest <= 100,
-    reservesSpace: (width.some(isLength) && height.some(isLength)) || RESERVING_STYLE.test(style),
+    reservesSpace: hasSize || (style !== undefined && RESERVING_STYLE.test(style)),
   }
 }
 
-/** The sizes that an image declares on one axis: in its style, which wins, and in its attribute. */
-function sizesOf(tag: Tag, axis: 'width' | 'height'): string[] {
-  const styled = tag.attributes.style === undefined ? '' : (STYLED_SIZE[axis].exec(tag.attributes.style)?.[1] ?? '')
-  return [styled.trim().toLowerCase(), keyword(tag, axis)].filter((size) => size !== '' && size !== 'auto')
+function styledSize(style: string, axis: 'width' | 'height'): string {
+  const size = STYLED_SIZE[axis].exec(style)?.[1]!.trim().toLowerCase() ?? ''
+  return size === 'auto' ? '' : size
+}
+
+/** A size in pixels, or -1 if it is given another way or not at all. */
+function inPixels(size: string): number {
+  return PIXELS.test(size) ? parseFloat(size) : -1
 }
 
 function isLength(size: string): boolean {
@@ -54,6 +58,7 @@ function isLength(size: string): boolean {
 function lazyUrl(tag: Tag): string {
   let url = ''
   for (const name in tag.attributes) {
+    if (!name.includes('-')) continue
     if (LAZY_SET.test(name) && isFilled(tag, name)) return fromSet(attribute(tag, name))
     if (url === '' && LAZY_URL.test(name) && /[./]/.test(tag.attributes[name]!)) url = attribute(tag, name)!.trim()
   }

@@ -3,7 +3,7 @@ import type { PageFacts } from '../facts'
 import { RAW_TEXT } from './kinds'
 import { PageReader } from './reader'
 import { endOfComment, endOfRawText } from './skip'
-import { readTag, type Tag } from './tags'
+import { type Joint, readPlainTag, readTag, type Tag } from './tags'
 
 const SLICE = 8 * 1024
 const MAX_REMEMBERED = 50_000
@@ -25,6 +25,7 @@ class Scanner {
   private textEnd = 0
   /** Four tags in five repeat an earlier one to the letter, so each is parsed once and then found by its source. */
   private readonly remembered = new Map<string, Tag>()
+  private readonly joints = new Map<string, Joint | null>()
 
   constructor(private readonly html: string) {}
 
@@ -54,7 +55,7 @@ class Scanner {
     const source = html.slice(at, html.indexOf('>', at) + 1)
     let tag = remembered.get(source) ?? null
     if (tag === null) {
-      tag = readTag(html, at)
+      tag = readPlainTag(source, at, this.joints) ?? readTag(html, at)
       if (tag === null) return this.readNonTag(at)
       if (tag.length === source.length && remembered.size < MAX_REMEMBERED) remembered.set(source, tag)
     }

@@ -30,13 +30,22 @@ export interface PageElement {
   ownText: number
   /** The nearest ancestor of the same name, which is the open one again when this one closes. */
   namesake: PageElement | undefined
+  /** The element that was made from the same tag before this one. */
+  older: PageElement | null
   /** The depths of the nearest element, itself included, that stops each kind of search for an element to close. */
   scopeDepth: number
   specialDepth: number
   itemDepth: number
 }
 
+/** Holds the innermost open element of one name. All headings share a slot, as any of their end tags closes any. */
+export interface OpenSlot {
+  open: PageElement | undefined
+}
+
 const MAX_ELEMENTS = 50_000
+/** How many of a tag's elements are searched for one under the same parent. */
+const MAX_REUSE = 12
 const MAX_DEPTH = 2048
 const MAX_MISNESTED = 16
 const HOLDS_HTML = /^(?:foreignobject|desc|title|mi|mo|mn|ms|mtext)$/
@@ -48,8 +57,8 @@ export class Tree {
   current: PageElement
   /** A block has opened or closed since this was last cleared. */
   atBoundary = false
-  private readonly known = new Map<number, PageElement>()
-  private readonly innermost = new Map<string, PageElement | undefined>()
+  private readonly slots = new Map<string, OpenSlot>()
+  private readonly paragraph = this.slotOf('p')
   private readonly impliedBody = makeTag('tbody', {}, -1)
   private readonly impliedRow = makeTag('tr', {}, -2)
 
@@ -71,7 +80,7 @@ export class Tree {
     }
     if (kind & FRAME) return this.mergeIntoRoot(tag)
     if (kind & TABLE_PART && !this.prepareTable(tag.name)) return null
-    if (tag.name === 'form' && this.innermost.get('form')) return null
+    if (tag.name === 'form' && this.slotOf('form').open) return null
     if (kind & CLOSES_PEER) this.closePeer(tag.name)
     if (kind & CLOSES_PARAGRAPH) this.closeParagraph()
     if (kind & HEADING && this.current.tag.kind & HEADING) this.pop()
@@ -79,7 +88,8 @@ export class Tree {
   }
 
   /** Takes an end tag. */
-  close({ name, kind }: Tag): void {
+  close(tag: Tag): void {
+    const { name, kind } = tag
     const { current } = this
     if (current.tag.name === name && current.depth > 1) return this.pop()
     if (name === 'p' || name === 'br') {
@@ -87,7 +97,7 @@ export class Tree {
       this.atBoundary = true
       return this.closeParagraph()
     }
-    const element = this.innermost.get(kind & HEADING ? 'h1' : name)
+    const element = (tag.slot ??= this.slotFor(tag)).open
     if (element === undefined) return
     if (name === 'template' || (element.foreign && current.foreign)) return this.popThrough(element)
     if (kind & TABLE_PART || name === 'table') {
@@ -102,16 +112,15 @@ export class Tree {
   private insert(tag: Tag, staysOpen: boolean): PageElement {
     if (this.current.depth >= MAX_DEPTH) this.pop()
     const parent = this.current
-    const key = tag.at * MAX_ELEMENTS + parent.index
-    let element = parent.index < 0 ? undefined : this.known.get(key)
-    if (element === undefined) {
-      element = this.create(tag, parent)
-      if (element.index >= 0) this.known.set(key, element)
+    let element = tag.newest
+    for (let tries = 1; element !== null && element.parent !== parent; tries++) {
+      element = tries < MAX_REUSE ? element.older : null
     }
+    element ??= this.create(tag, parent)
     if (tag.kind & BLOCK) this.atBoundary = true
     if (staysOpen) {
       this.current = element
-      this.innermost.set(tag.kind & HEADING ? 'h1' : tag.name, element)
+      tag.slot!.open = element
     }
     return element
   }
@@ -130,19 +139,20 @@ export class Tree {
       context: contextInside(parent === null ? 0 : parent.context, name, tag.context),
       foreign,
       ownText: 0,
-      namesake: this.innermost.get(kind & HEADING ? 'h1' : name),
+      namesake: (tag.slot ??= this.slotFor(tag)).open,
+      older: tag.newest,
       scopeDepth: walled ? depth : parent!.scopeDepth,
       specialDepth: special ? depth : parent!.specialDepth,
       itemDepth: special && !(kind & ITEM_WRAPPER) ? depth : parent!.itemDepth,
     }
-    if (element.index >= 0) this.elements.push(element)
+    if (element.index >= 0) this.elements[element.index] = tag.newest = element
     return element
   }
 
   private pop(): void {
     const { tag, namesake, parent } = this.current
     if (tag.kind & BLOCK) this.atBoundary = true
-    this.innermost.set(tag.kind & HEADING ? 'h1' : tag.name, namesake)
+    tag.slot!.open = namesake
     this.current = parent!
   }
 
@@ -150,13 +160,26 @@ export class Tree {
     while (this.current.depth >= element.depth) this.pop()
   }
 
+  private slotFor({ name, kind }: Tag): OpenSlot {
+    return this.slotOf(kind & HEADING ? 'h1' : name)
+  }
+
+  private slotOf(name: string): OpenSlot {
+    let slot = this.slots.get(name)
+    if (slot === undefined) {
+      slot = { open: undefined }
+      if (this.slots.size < MAX_ELEMENTS) this.slots.set(name, slot)
+    }
+    return slot
+  }
+
   private depthOf(name: string): number {
-    return this.innermost.get(name)?.depth ?? -1
+    return this.slotOf(name).open?.depth ?? -1
   }
 
   /** Closes the innermost element of a name, if it lies at or below a depth. */
   private closeWithin(name: string, depth: number): void {
-    const element = this.innermost.get(name)
+    const element = this.slotOf(name).open
     if (element !== undefined && element.depth >= depth) this.popThrough(element)
   }
 
@@ -170,7 +193,7 @@ export class Tree {
   }
 
   private closeParagraph(): void {
-    const paragraph = this.innermost.get('p')
+    const paragraph = this.paragraph.open
     if (paragraph === undefined || paragraph.depth < this.current.scopeDepth) return
     if (paragraph.depth > this.depthOf('button')) this.popThrough(paragraph)
   }
@@ -179,7 +202,7 @@ export class Tree {
     const { scopeDepth, itemDepth, tag } = this.current
     switch (name) {
       case 'a': {
-        const link = this.innermost.get('a')
+        const link = this.slotOf('a').open
         if (link !== undefined && link.depth >= scopeDepth) this.closeMisnested(link)
         return
       }

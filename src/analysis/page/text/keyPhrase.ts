@@ -60,7 +60,12 @@ export function* findKeyPhrase(blocks: string[]): Work<string | null> {
 function* distinct(blocks: string[]): Work<string[]> {
   const seen = new Set<string>()
   for (let at = 0; at < blocks.length; at++) {
-    seen.add(blocks[at]!.trim().replace(/\s{2,}|[^\S ]/g, ' '))
+    const block = blocks[at]!.trim()
+    seen.add(
+      block.includes('\n') || block.includes('  ') || block.includes('\t')
+        ? block.replace(/[ \t\r\n]{2,}|[\t\n]/g, ' ')
+        : block,
+    )
     if (at % 128 === 127) yield
   }
   return Array.from(seen)
