@@ -1,8 +1,9 @@
 import type { CodeFile, Evidence, ImageFile, Sample } from '../evidence'
 import { isMinified, registersServiceWorker, scanStyles, type PageFacts } from '../page'
 import { appliesOnPhone } from '../page/css/media'
-import { distinctUrls, type Resolved } from './addresses'
+import { distinctUrls, type FileAddresses, type Resolved } from './addresses'
 import { imageType, isFile, textOf } from './body'
+import { importInliner, type SheetText } from './imports'
 import { LIMITS } from './limits'
 import { fileSize, PLANS } from './plans'
 import { takeSample } from './sample'
@@ -10,11 +11,11 @@ import type { Session } from './session'
 
 async function readCode(
   session: Session,
-  pageUrl: string,
+  from: string,
   url: string,
   kind: 'stylesheet' | 'script',
-): Promise<{ file: CodeFile; text: string } | null> {
-  const answer = await session.fetch(url, pageUrl, PLANS[kind])
+): Promise<(SheetText & { file: CodeFile }) | null> {
+  const answer = await session.fetch(url, from, PLANS[kind])
   if (!isFile(answer)) return null
   const bytes = answer.body.length
   // The same URL was asked for as another kind of resource, of which less is read.
@@ -22,7 +23,7 @@ async function readCode(
   const text = await session.compute(textOf(answer.body))
   const minified = await session.compute(isMinified(text))
   const registers = kind === 'script' && registersServiceWorker(text)
-  return { file: { url, bytes, minified, registersServiceWorker: registers }, text }
+  return { file: { url, bytes, minified, registersServiceWorker: registers }, text, base: answer.url }
 }
 
 export function gatherScripts(session: Session, pageUrl: string, scripts: Resolved): Promise<Sample<CodeFile>> {
@@ -33,36 +34,46 @@ export function gatherScripts(session: Session, pageUrl: string, scripts: Resolv
   )
 }
 
-/** Reads the linked stylesheets, and applies them to the page together with its own `<style>` elements. */
+/** Reads the linked and imported stylesheets, and applies them to the page together with its own `<style>` elements. */
 export async function gatherStyles(
   session: Session,
   pageUrl: string,
   page: PageFacts,
-  linked: Resolved,
+  { base, stylesheets: linked }: FileAddresses,
 ): Promise<Pick<Evidence, 'stylesheets' | 'styles' | 'unreadStyles'>> {
-  const texts = new Map<string, string>()
-  const stylesheets = await takeSample(distinctUrls(linked), LIMITS.filesOfAKind, async (url) => {
+  const urls = distinctUrls(linked)
+  const unread = new Set<string>()
+  const withImports = importInliner(new Set(urls), async (url, from) => {
+    const code = await readCode(session, from, url, 'stylesheet')
+    if (!code) unread.add(url)
+    return code
+  })
+  const texts = new Map<string, SheetText>()
+  const stylesheets = await takeSample(urls, LIMITS.filesOfAKind, async (url) => {
     const code = await readCode(session, pageUrl, url, 'stylesheet')
-    if (code) texts.set(url, code.text)
+    if (code) texts.set(url, code)
     return code?.file ?? null
   })
 
-  const unread = new Set<string>()
   // A file that is linked again counts at its last place only, as it does in the cascade.
-  const sheets = new Map<unknown, { css: string; media: string | null }>()
+  const sheets = new Map<unknown, { sheet: SheetText; from: string; media: string | null }>()
   for (const style of page.styles) {
+    const { media } = style
+    if (appliesOnPhone(media) === false) continue
     if ('css' in style) {
-      sheets.set(style, style)
+      sheets.set(style, { sheet: { text: style.css, base }, from: pageUrl, media })
       continue
     }
     const url = linked.get(style.href) ?? ''
-    if (appliesOnPhone(style.media) === false) continue
     if (stylesheets.unread.includes(url)) unread.add(url)
-    const css = texts.get(url)
+    const sheet = texts.get(url)
     sheets.delete(url)
-    if (css !== undefined) sheets.set(url, { css, media: style.media })
+    if (sheet) sheets.set(url, { sheet, from: sheet.base, media })
   }
-  const styles = await session.compute(scanStyles(page, [...sheets.values()]))
+  const whole = await Promise.all(
+    [...sheets.values()].map(async ({ sheet, from, media }) => ({ css: await withImports(sheet, from), media })),
+  )
+  const styles = await session.compute(scanStyles(page, whole))
   return { stylesheets, styles, unreadStyles: [...unread] }
 }
 

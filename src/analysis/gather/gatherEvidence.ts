@@ -47,7 +47,7 @@ export async function gatherEvidence(
   const favicon = gatherFavicon(session, url, base, page.icons)
   const manifest = gatherManifest(session, url, base, page.manifest)
   const encoding = gatherEncoding(session, fetched)
-  const css = gatherStyles(session, url, page, files.stylesheets)
+  const css = gatherStyles(session, url, page, files)
   const scripts = gatherScripts(session, url, files.scripts)
   const images = gatherImages(session, url, files.images)
   const addresses = session.compute(findLinks(page, url, base))
