@@ -1,12 +1,12 @@
 import { useCallback, useEffect, useMemo, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Keyboard, View } from 'react-native'
+import { Keyboard, StyleSheet, View } from 'react-native'
 import { MissingAnalysis } from '../../components/MissingAnalysis'
 import { Button, ConfirmDialog, Frame, IconButton, Placeholder } from '../../components/ui'
 import { readableUrl } from '../../i18n/readableUrl'
 import type { StackProps } from '../../navigation/routes'
 import { chats, useChat } from '../../stores/chatStore'
-import { SPACE } from '../../theme'
+import { SPACE, usePalette } from '../../theme'
 import { Announcer } from './Announcer'
 import { Composer } from './Composer'
 import { LinkSheet } from './LinkSheet'
@@ -21,6 +21,7 @@ type Dialog = { kind: 'summary' | 'clear' } | { kind: 'web'; url: string }
 
 export function AssistantScreen(props: StackProps<'Assistant'>): ReactElement {
   const { t } = useTranslation()
+  const { rule } = usePalette()
   const { navigation } = props
   const { analysisId } = props.route.params
   const status = useChat(analysisId, (chat) => chat.status)
@@ -39,17 +40,19 @@ export function AssistantScreen(props: StackProps<'Assistant'>): ReactElement {
   const links = useMemo(
     (): ReplyLinks => ({
       checks: checks ?? [],
+      statusName: (checkStatus) => t(`status.${checkStatus}`),
       open: (target) =>
         target.kind === 'web'
           ? show(target)
           : navigation.push('Check', { analysisId, checkKey: target.check.checkKey }),
     }),
-    [analysisId, checks, navigation, show],
+    [analysisId, checks, navigation, show, t],
   )
 
   if (!subject) return <MissingAnalysis title={t('assistant.title')} loading={status === 'loading'} />
 
   const close = (): void => setDialog(null)
+  const showSummary = (): void => show({ kind: 'summary' })
   const clear = { label: t('assistant.clear.action'), onPress: () => show({ kind: 'clear' }) }
   const notices = <Notices analysisId={analysisId} clear={clear} />
   return (
@@ -57,14 +60,16 @@ export function AssistantScreen(props: StackProps<'Assistant'>): ReactElement {
       title={t('assistant.title')}
       subtitle={readableUrl(subject.report.finalUrl)}
       actions={
-        <>
-          {started && <IconButton icon="trash-outline" {...clear} />}
-          <IconButton icon="eye-outline" label={t('assistant.sent.title')} onPress={() => show({ kind: 'summary' })} />
-        </>
+        started && (
+          <>
+            <IconButton icon="trash-outline" {...clear} />
+            <IconButton icon="eye-outline" label={t('assistant.sent.title')} onPress={showSummary} />
+          </>
+        )
       }
     >
       {status === 'unreadable' ? (
-        <View style={{ paddingHorizontal: SPACE.screen }}>
+        <View style={styles.unreadable}>
           <Placeholder
             icon="warning-outline"
             title={t('assistant.unreadable.title')}
@@ -76,13 +81,15 @@ export function AssistantScreen(props: StackProps<'Assistant'>): ReactElement {
         </View>
       ) : (
         <>
-          {started ? (
-            <ReplyLinksContext value={links}>
-              <Thread key={analysisId} analysisId={analysisId} subject={subject} asking={asking} notices={notices} />
-            </ReplyLinksContext>
-          ) : (
-            <Welcome subject={subject} asking={asking} notices={notices} />
-          )}
+          <View style={[styles.chat, { borderColor: rule }]}>
+            {started ? (
+              <ReplyLinksContext value={links}>
+                <Thread key={analysisId} analysisId={analysisId} subject={subject} asking={asking} notices={notices} />
+              </ReplyLinksContext>
+            ) : (
+              <Welcome subject={subject} asking={asking} notices={notices} onShowSummary={showSummary} />
+            )}
+          </View>
           <Composer analysisId={analysisId} canAsk={asking.canAsk} />
           <Announcer analysisId={analysisId} />
         </>
@@ -100,3 +107,8 @@ export function AssistantScreen(props: StackProps<'Assistant'>): ReactElement {
     </Frame>
   )
 }
+
+const styles = StyleSheet.create({
+  chat: { flex: 1, borderTopWidth: 1, borderBottomWidth: 1 },
+  unreadable: { paddingHorizontal: SPACE.screen },
+})

@@ -85,7 +85,7 @@ export function Composer({ analysisId, canAsk }: { analysisId: string; canAsk: b
 }
 
 const styles = StyleSheet.create({
-  composer: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingTop: SPACE.xs },
+  composer: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingTop: SPACE.sm },
   box: {
     flexDirection: 'row',
     alignItems: 'flex-end',
@@ -103,8 +103,8 @@ const styles = StyleSheet.create({
     minHeight: SIZE.touch,
     paddingHorizontal: 0,
     // iOS ignores `paddingVertical` in a field of several lines.
-    paddingTop: SPACE.md,
-    paddingBottom: SPACE.md,
+    paddingTop: 11,
+    paddingBottom: 11,
     outlineStyle: 'solid',
     outlineWidth: 0,
     // The phones grow a field with its text; a browser must be told to.

@@ -4,12 +4,13 @@ import { Platform, StyleSheet, View } from 'react-native'
 import { forPasting } from '../../assistant/checkLinks'
 import type { Message } from '../../assistant/conversation'
 import { Banner, Button, Icon, IconButton, Type } from '../../components/ui'
-import { chats, useChat } from '../../stores/chatStore'
+import { chats } from '../../stores/chatStore'
 import { RADIUS, SPACE, usePalette } from '../../theme'
 import { CopyButton } from './CopyButton'
 import { describeFailure } from './failureModel'
 import { ReplyText } from './markdown/ReplyText'
 import { SettingsButton } from './Notices'
+import { useLiveText } from './useLiveText'
 import { Waiting } from './Waiting'
 
 interface Props {
@@ -67,7 +68,8 @@ function Reply(props: Props): ReactElement {
   const { t } = useTranslation()
   const { analysisId, message } = props
   const streaming = message.state === 'sending'
-  const text = useChat(analysisId, (chat) => (streaming ? chat.liveText : message.content))
+  const liveText = useLiveText(analysisId, streaming)
+  const text = streaming ? liveText : message.content
   const ended = message.stopped || message.failure ? 'cut' : 'complete'
   return (
     <View testID="reply" style={styles.reply}>

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef, useState, type ReactElement, type ReactNode } from 'react'
+import { startTransition, useEffect, useEffectEvent, useRef, useState, type ReactElement, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { followUps, type Subject } from '../../assistant/suggestions'
@@ -7,7 +7,7 @@ import { useChat } from '../../stores/chatStore'
 import { SPACE, usePalette } from '../../theme'
 import { KEYBOARD_HABITS } from './keyboard'
 import { MessageRow } from './MessageRow'
-import { Questions } from './Questions'
+import { FollowUpChips } from './Questions'
 import { pageStart } from './scrollModel'
 import type { Asking } from './useAsking'
 import { useFollowing } from './useFollowing'
@@ -25,13 +25,13 @@ interface Props {
 /** The messages. It opens at the last page of them, and adds earlier pages as the reader scrolls up. */
 export function Thread({ analysisId, subject, asking, notices }: Props): ReactElement {
   const { t } = useTranslation()
-  const { rule, shadow } = usePalette()
+  const { shadow } = usePalette()
   const messages = useChat(analysisId, (chat) => chat.messages)
   const replying = useChat(analysisId, (chat) => chat.replying)
   const [first, setFirst] = useState(() => pageStart(messages, messages.length))
   const list = useRef<ScrollView>(null)
   const { following, placed, jumpDown, scrollProps } = useFollowing(list, () => {
-    setFirst(pageStart(messages, first))
+    if (first > 0) startTransition(() => setFirst(pageStart(messages, first)))
     return first > 0
   })
 
@@ -42,7 +42,7 @@ export function Thread({ analysisId, subject, asking, notices }: Props): ReactEl
 
   const last = messages.at(-1)
   return (
-    <View style={[styles.thread, { borderColor: rule }]}>
+    <View style={styles.thread}>
       <ScrollView
         ref={list}
         testID="thread"
@@ -63,7 +63,7 @@ export function Thread({ analysisId, subject, asking, notices }: Props): ReactEl
           />
         ))}
         {!replying && (asking.canAsk || asking.waiting) && (
-          <Questions title={t('assistant.followUps')} offers={followUps(subject, messages)} asking={asking} />
+          <FollowUpChips offers={followUps(subject, messages)} asking={asking} />
         )}
         {notices}
       </ScrollView>
@@ -80,7 +80,7 @@ export function Thread({ analysisId, subject, asking, notices }: Props): ReactEl
 }
 
 const styles = StyleSheet.create({
-  thread: { flex: 1, borderTopWidth: 1 },
+  thread: { flex: 1 },
   unplaced: { opacity: 0 },
   content: { gap: SPACE.lg, padding: SPACE.screen },
   jump: { position: 'absolute', bottom: SPACE.md, alignSelf: 'center' },

@@ -8,17 +8,18 @@ import { useSettingsStore } from '../../stores/settingsStore'
 import { SPACE } from '../../theme'
 import { wordQuestion } from './assistantModel'
 import { KEYBOARD_HABITS } from './keyboard'
-import { Questions } from './Questions'
+import { StarterRows } from './Questions'
 import type { Asking } from './useAsking'
 
 interface Props {
   subject: Subject
   asking: Asking
   notices: ReactNode
+  onShowSummary(): void
 }
 
 /** The chat before its first question. */
-export function Welcome({ subject, asking, notices }: Props): ReactElement {
+export function Welcome({ subject, asking, notices, onShowSummary }: Props): ReactElement {
   const { t } = useTranslation()
   const provider = useSettingsStore((settings) => PROVIDER_FACTS[settings.provider].name)
   return (
@@ -37,15 +38,19 @@ export function Welcome({ subject, asking, notices }: Props): ReactElement {
           onPress={() => asking.ask(EXPLAIN)}
         />
       </View>
-      <Questions title={t('assistant.welcome.starters')} offers={starterQuestions(subject)} asking={asking} />
-      <Type variant="small" color="secondary">
-        {t('assistant.welcome.privacy', { provider })}
-      </Type>
+      <StarterRows offers={starterQuestions(subject)} asking={asking} />
+      <View style={styles.privacy}>
+        <Type variant="small" color="secondary">
+          {t('assistant.welcome.privacy', { provider })}
+        </Type>
+        <Button compact kind="outline" icon="eye-outline" label={t('assistant.sent.title')} onPress={onShowSummary} />
+      </View>
     </ScrollView>
   )
 }
 
 const styles = StyleSheet.create({
   content: { gap: SPACE.section, padding: SPACE.screen },
+  privacy: { alignItems: 'flex-start', gap: SPACE.sm },
   opening: { gap: SPACE.screen },
 })

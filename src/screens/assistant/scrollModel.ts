@@ -19,12 +19,13 @@ export function followsAfter(following: boolean, before: Position, now: Position
   return now.offset < before.offset && !pushed ? false : following
 }
 
+/** Earlier messages are added well before the reader gets to the top. */
 export function nearsTop({ offset, viewport }: Position): boolean {
-  return viewport > 0 && offset < viewport
+  return offset < 1.5 * viewport
 }
 
-/** About two screens. A message counts as its text and its frame. */
-const PAGE_LETTERS = 1_500
+/** About a screen. A message counts as its text and its frame. */
+const PAGE_LETTERS = 800
 const FRAME_LETTERS = 150
 
 /** Where the page of messages that ends before `end` begins. A long chat is drawn a page at a time, from its end. */

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from 'react'
+import { useEffect, useState } from 'react'
 import { aboutCheck, type Suggestion } from '../../assistant/suggestions'
 import { i18n } from '../../i18n'
 import type { StackProps } from '../../navigation/routes'
@@ -16,6 +16,10 @@ export interface Asking {
   ask(suggestion: Suggestion): void
 }
 
+async function send(analysisId: string, suggestion: Suggestion): Promise<boolean> {
+  return (await chats.ask(analysisId, suggestion.id, wordQuestion(i18n.t, suggestion))) === 'sent'
+}
+
 /** Sends suggested questions, and the one that the route carries. */
 export function useAsking({ navigation, route }: StackProps<'Assistant'>): Asking {
   const { analysisId, checkKey } = route.params
@@ -24,21 +28,16 @@ export function useAsking({ navigation, route }: StackProps<'Assistant'>): Askin
   const full = useChat(analysisId, (chat) => chat.full)
   const [waiting, setWaiting] = useState<Suggestion | null>(null)
 
-  const ask = useCallback(
-    async (suggestion: Suggestion) => {
-      const sent = (await chats.ask(analysisId, suggestion.id, wordQuestion(i18n.t, suggestion))) === 'sent'
-      if (sent) setWaiting((current) => (current?.id === suggestion.id ? null : current))
-      return sent
-    },
-    [analysisId],
-  )
-
   useEffect(() => {
     if (!checkKey) return
     navigation.setParams({ checkKey: undefined })
     const question = aboutCheck(checkKey)
-    void ask(question).then((sent) => sent || setWaiting(question))
-  }, [ask, checkKey, navigation])
+    void send(analysisId, question).then((sent) => setWaiting(sent ? null : question))
+  }, [analysisId, checkKey, navigation])
+
+  async function ask(suggestion: Suggestion) {
+    if ((await send(analysisId, suggestion)) && suggestion.id === waiting?.id) setWaiting(null)
+  }
 
   return { canReach, canAsk: canReach && !full, waiting, ask }
 }

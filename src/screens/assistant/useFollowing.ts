@@ -49,7 +49,7 @@ export function useFollowing(list: RefObject<ScrollView | null>, loadEarlier: ()
         if (now.viewport === 0) return
         follow(followsAfter(live.current.following, position.current, now))
         position.current = now
-        if (live.current.following || !nearsTop(now) || !loadEarlier()) return
+        if (!nearsTop(now) || !loadEarlier()) return
         // A browser keeps the reader's place when rows are added above, but not from the very top.
         if (Platform.OS === 'web' && now.offset < 1) list.current?.scrollTo({ y: 1, animated: false })
       },

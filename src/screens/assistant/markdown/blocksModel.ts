@@ -75,7 +75,7 @@ export function closeMarks(source: string): string {
   const head = source.slice(0, lineStart)
   let line = source.slice(lineStart)
   if (/^\s*\|/.test(source) && !/\n[\s|:-]+\n/.test(source)) return ''
-  if (/^\s*(?:`+|#+|\d+)$/.test(line)) return head
+  if (/^\s*(?:`+|#+)$/.test(line)) return head
 
   if (isOdd(line, /`/g)) line = line.endsWith('`') ? line.slice(0, -1) : `${line}\``
   else line = line.replace(/!?\[([^[\]`]*)(?:\](?:\([^)]*)?)?$/, '$1')

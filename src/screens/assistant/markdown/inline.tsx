@@ -1,19 +1,20 @@
 import { createContext, useContext, type ReactElement, type ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
+
 import { Platform, StyleSheet } from 'react-native'
 import type { ASTNode } from 'react-native-markdown-display'
 import type { CheckResult, Status } from '../../../analysis/report'
 import { linkTarget, type LinkTarget } from '../../../assistant/checkLinks'
 import { Icon, Type, type IconName } from '../../../components/ui'
-import { FONTS, fontOf, SPACE, usePalette, useTextScale, type TypeVariant } from '../../../theme'
+import { BOLD_FALLBACK, FONTS, fontOf, SPACE, usePalette, useTextScale, type TypeVariant } from '../../../theme'
 import { hasLink, plainText } from './nodesModel'
 
 export interface ReplyLinks {
   checks: CheckResult[]
+  statusName(status: Status): string
   open(target: Exclude<LinkTarget, { kind: 'text' }>): void
 }
 
-export const ReplyLinksContext = createContext<ReplyLinks>({ checks: [], open() {} })
+export const ReplyLinksContext = createContext<ReplyLinks>({ checks: [], statusName: String, open() {} })
 
 /** Glyphs rather than `StatusDot`, since only text wraps and keeps its baseline inside text on the phones. */
 const STATUS_GLYPHS: Record<Status, IconName> = {
@@ -24,12 +25,11 @@ const STATUS_GLYPHS: Record<Status, IconName> = {
 
 /** A node's words for a screen reader, with the status of each check that it links to. */
 function useSpoken(): (node: ASTNode) => string {
-  const { t } = useTranslation()
-  const { checks } = useContext(ReplyLinksContext)
+  const { checks, statusName } = useContext(ReplyLinksContext)
   return (node) =>
     plainText(node, (href) => {
       const target = linkTarget(href, checks)
-      return target.kind === 'check' ? ` (${t(`status.${target.check.status}`)})` : ''
+      return target.kind === 'check' ? ` (${statusName(target.check.status)})` : ''
     })
 }
 
@@ -104,7 +104,7 @@ export function Line({ node, parent, children }: LineProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  link: { fontFamily: FONTS.bold, textDecorationLine: 'underline' },
+  link: { fontFamily: FONTS.bold, ...BOLD_FALLBACK, textDecorationLine: 'underline' },
   code: { paddingHorizontal: 3, borderRadius: SPACE.xs },
   heading: { marginTop: SPACE.xs },
 })

@@ -2,7 +2,7 @@ import { Fragment, type ReactElement, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import type { ASTNode, RenderFunction, RenderRules } from 'react-native-markdown-display'
 import { Type } from '../../../components/ui'
-import { FONTS, SPACE, useTextScale, usePalette } from '../../../theme'
+import { BOLD_FALLBACK, FONTS, SPACE, useTextScale, usePalette } from '../../../theme'
 import { CodeBox } from '../CodeBox'
 import { CodeSpan, Cursor, Line, ReplyLink } from './inline'
 import { plainText } from './nodesModel'
@@ -12,7 +12,7 @@ function ListItem({ number, children }: { number: number | null; children: React
   const minWidth = (number === null ? 10 : 18) * useTextScale()
   return (
     <View style={styles.item}>
-      <Type color="accent" aria-hidden={number === null} style={[styles.strong, { minWidth }]}>
+      <Type color="secondary" aria-hidden={number === null} style={[styles.strong, { minWidth }]}>
         {number === null ? '•' : `${number}.`}
       </Type>
       <View style={styles.itemContent}>{children}</View>
@@ -103,7 +103,7 @@ export const RULES: RenderRules = {
 }
 
 const styles = StyleSheet.create({
-  strong: { fontFamily: FONTS.bold },
+  strong: { fontFamily: FONTS.bold, ...BOLD_FALLBACK },
   em: { fontStyle: 'italic' },
   s: { textDecorationLine: 'line-through' },
   item: { flexDirection: 'row', gap: SPACE.sm },
