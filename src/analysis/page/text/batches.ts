@@ -19,3 +19,28 @@ export function* inBatches(blocks: string[], separator: string, read: (text: str
     }
   }
 }
+
+const MAX_PIECES = 100_000
+
+/**
+ * Makes a function that cuts a text at its spaces and gives what `read` finds in each piece. Most pieces recur, and on
+ * Hermes a split and a lookup cost far less than a pattern's match, so each distinct piece is read once.
+ */
+export function byPieces<T>(read: (piece: string) => T): (text: string) => T[] {
+  const known = new Map<string, T>()
+  return (text) => {
+    const pieces = text.split(' ')
+    const found: T[] = []
+    for (let at = 0, count = 0; at < pieces.length; at++) {
+      const piece = pieces[at]!
+      if (piece === '') continue
+      let value = known.get(piece)
+      if (value === undefined) {
+        value = read(piece)
+        if (known.size < MAX_PIECES) known.set(piece, value)
+      }
+      found[count++] = value
+    }
+    return found
+  }
+}

@@ -1,5 +1,5 @@
 import type { Work } from '../../work'
-import { inBatches } from './batches'
+import { byPieces, inBatches } from './batches'
 import { HIRAGANA, INVISIBLE, KANJI, KATAKANA, LETTERS, UNSPACED } from './letters'
 import { isUnit, LANGUAGES, stopLanguages } from './stopWords'
 
@@ -14,6 +14,7 @@ interface Term {
 }
 
 const MAX_TERMS = 100_000
+const MAX_LABEL = 12
 const MAX_LETTERS = 60
 const ELISION = "(?:[cdjlmnst]|[a-z]{0,6}qu|(?:a|da|de|ne|su|que)ll|un|quest)'"
 /** A number with its Japanese counter, such as 2号機: one term, so that the counter can't become the phrase. */
@@ -23,8 +24,6 @@ const TOKEN = new RegExp(
   `${ELISION}(?=[${LETTERS}])|${COUNTED}|${WORD}|[${KANJI}]+|[${KATAKANA}]+|[${HIRAGANA}]+|\\S`,
   'g',
 )
-/** Gives the same tokens faster, where there is no apostrophe and no Japanese. */
-const PLAIN_TOKEN = new RegExp(`${WORD}|\\S`, 'g')
 const IS_WORD = new RegExp(`^[${LETTERS}${KANJI}${KATAKANA}${HIRAGANA}]`)
 const JAPANESE_CANDIDATE = new RegExp(`^[${KANJI}${KATAKANA}]{2}`)
 const NUMBER = /^[\d\uff10-\uff19]+(?:[.,-]\d+)*[a-zºª]{0,4}$|^[〇一二三四五六七八九十百千万億]+[年月日時分円人個回]?$/
@@ -60,7 +59,9 @@ export function* findKeyPhrase(blocks: string[]): Work<string | null> {
 function* distinct(blocks: string[]): Work<string[]> {
   const seen = new Set<string>()
   for (let at = 0; at < blocks.length; at++) {
-    const block = blocks[at]!.trim()
+    let block = blocks[at]!.trim()
+    // "Step 1" and "Step 2" are the same label.
+    if (block.length <= MAX_LABEL) block = block.replace(/\d+$/, '0')
     seen.add(
       block.includes('\n') || block.includes('  ') || block.includes('\t')
         ? block.replace(/[ \t\r\n]{2,}|[\t\n]/g, ' ')
@@ -75,27 +76,30 @@ function* distinct(blocks: string[]): Work<string[]> {
 function* countTerms(blocks: string[]): Work<Term[]> {
   const byText = new Map<string, Term>()
   const terms: Term[] = []
-  let last: Term | null = null
-  let beforeLast: Term | null = null
+  const termOf = (text: string): Term => {
+    let term = byText.get(text)
+    if (term === undefined) {
+      term = { text, count: 0, next: null, afterNext: null, steady: 2 }
+      if (terms.length < MAX_TERMS) byText.set(text, (terms[terms.length] = term))
+    }
+    return term
+  }
+  const termsByPiece = byPieces((piece) => piece.match(TOKEN)?.map(termOf) ?? [])
+  let last = termOf('|')
+  let beforeLast = last
 
   yield* inBatches(blocks, ' | ', (batch) => {
-    const tidied = tidy(batch)
-    const tokens = tidied.match(tidied.includes("'") || UNSPACED.test(tidied) ? TOKEN : PLAIN_TOKEN) ?? []
-    for (let at = 0; at < tokens.length; at++) {
-      const text = tokens[at]!
-      let term = byText.get(text)
-      if (term === undefined) {
-        term = { text, count: 0, next: null, afterNext: null, steady: 2 }
-        if (terms.length < MAX_TERMS) {
-          byText.set(text, term)
-          terms.push(term)
-        }
+    const pieces = termsByPiece(tidy(batch))
+    for (let at = 0; at < pieces.length; at++) {
+      const piece = pieces[at]!
+      for (let inner = 0; inner < piece.length; inner++) {
+        const term = piece[inner]!
+        if ((last.next ??= term) !== term) last.steady = 0
+        if (beforeLast.steady === 2 && (beforeLast.afterNext ??= term) !== term) beforeLast.steady = 1
+        term.count++
+        beforeLast = last
+        last = term
       }
-      if (last !== null && (last.next ??= term) !== term) last.steady = 0
-      if (beforeLast?.steady === 2 && (beforeLast.afterNext ??= term) !== term) beforeLast.steady = 1
-      term.count++
-      beforeLast = last
-      last = term
     }
   })
   return terms

@@ -37,6 +37,7 @@ for (const [rule, html, phrase] of [
   ['is no number or unit', '2024: 1 cup rice, 2024: 2 cup, 200ml, 200ml, 2024: 3 cup. Rice.', 'rice'],
   ['is no link text', '<a href=/>Shop</a> otters <a href=/>Shop</a> <a href=/>Shop</a> otters', 'otters'],
   ['counts like blocks once', `${'<p>Buy today</p><p> Buy\n today </p>'.repeat(3)}${STORY}`, 'otters'],
+  ['counts numbered labels once', `<h2>Step 1</h2><h2>Step 2</h2><h2>Step 3</h2>${STORY}`, 'otters'],
   ['comes from main', `<p>Shop, shop, shop.</p><main>${STORY}</main>`, 'otters'],
   ['comes from the article', `<p>Shop, shop, shop.</p><article>${STORY}</article>`, 'otters'],
   ['skips comments', `${STORY}<ol class=comment-list><li>Posted, posted, posted</ol>`, 'otters'],
