@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 import { parse } from 'parse5'
 
 import { HOSTILE } from '../../../scripts/bench/pages'
@@ -129,4 +129,10 @@ for (const [name, make] of Object.entries(HOSTILE)) {
 test('what follows 100,000 open tags is read', () => {
   const { page, text } = readAll(`${'<div>'.repeat(100_000)}<h1>Deep</h1><p>down here<img>`)
   assert.deepEqual([page.headings[0].text, text.words, page.images.length], ['Deep', 3, 1])
+})
+
+test('a flood of one kind of element is kept up to a bound', () => {
+  const { page } = readAll('<h1>a</h1><img><input><style></style>'.repeat(50_100))
+  const kept = [page.headings.length, page.images.length, page.controls.total, page.styles.length]
+  assert.deepEqual(kept, [50_000, 50_000, 50_000, 50_000])
 })

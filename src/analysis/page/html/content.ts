@@ -1,7 +1,7 @@
 import type { HeadingFact, PageText } from '../facts'
 import { AROUND_MAIN_TEXT, HIDDEN, IN_BUTTON, IN_HEADING, IN_LINK } from './context'
 import { collapse } from './tags'
-import type { PageElement } from './tree'
+import { MAX_ELEMENTS, type PageElement } from './tree'
 
 const OUTSIDE_MAIN_TEXT = AROUND_MAIN_TEXT | HIDDEN
 const MAX_HEADING = 2000
@@ -24,7 +24,7 @@ export class Content {
     const inMainText = !(context & OUTSIDE_MAIN_TEXT)
     this.heading = { level: Number(tag.name[1]), text: '', inMainText, hasContent: false }
     this.headingIsLink = true
-    this.headings.push(this.heading)
+    if (this.headings.length < MAX_ELEMENTS) this.headings.push(this.heading)
   }
 
   addText(text: string, element: PageElement): void {
@@ -60,7 +60,9 @@ export class Content {
     blocks.push(this.block)
     if (withoutLinks !== '|') {
       prose.push(withoutLinks)
-      holders.push(this.holder!)
+      // An element that the page's list had no room for is not kept alive here: the last holder stands in for it.
+      const last = holders[holders.length - 1]
+      holders.push(this.holder!.index < 0 && last?.context === this.holder!.context ? last : this.holder!)
     }
     this.holder = null
     this.block = ''

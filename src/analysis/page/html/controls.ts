@@ -2,7 +2,7 @@ import type { PageFacts } from '../facts'
 import { ARIA_HIDDEN, HIDDEN, IN_BUTTON, IN_LABEL } from './context'
 import { FIELD } from './kinds'
 import { describe, isFilled, keyword, type Tag, tokens } from './tags'
-import type { PageElement } from './tree'
+import { MAX_ELEMENTS, type PageElement } from './tree'
 
 /** A button or a label: something that the text inside it names. */
 interface Holder {
@@ -37,7 +37,7 @@ export class Controls {
     if (parent!.context & IN_BUTTON && !(tag.kind & FIELD)) return
     const control: Control = { tag, hasText: false, label: context & IN_LABEL ? this.label : null }
     if (!(parent!.context & IN_BUTTON)) this.button = control
-    if (context & (HIDDEN | ARIA_HIDDEN)) return
+    if (context & (HIDDEN | ARIA_HIDDEN) || this.total >= MAX_ELEMENTS) return
     this.total++
     if (!namesItself(tag)) this.doubtful.push(control)
   }

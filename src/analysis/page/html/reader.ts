@@ -8,7 +8,7 @@ import { readImage, sourceUrl } from './images'
 import { FIELD, HEADING } from './kinds'
 import { readLink, readMeta, readScript, readStyle } from './metadata'
 import { attribute, collapse, type Tag } from './tags'
-import { type PageElement, Tree } from './tree'
+import { MAX_ELEMENTS, type PageElement, Tree } from './tree'
 
 /** Turns a page's tags and text, in order, into its facts. */
 export class PageReader {
@@ -80,7 +80,7 @@ export class PageReader {
   rawText({ tag, context }: PageElement, text: string): void {
     if (context & INERT) return
     if (tag.name === 'script') readScript(this.page, tag, text)
-    else if (tag.name === 'style') readStyle(this.page, tag, text)
+    else if (tag.name === 'style' && this.page.styles.length < MAX_ELEMENTS) readStyle(this.page, tag, text)
     else if (tag.name === 'title') this.page.titles.push(collapse(decodeHTML(text)))
   }
 
@@ -149,6 +149,7 @@ export class PageReader {
   }
 
   private readImg(element: PageElement): void {
+    if (this.page.images.length >= MAX_ELEMENTS) return
     const image = readImage(element, element.parent!.tag.name === 'picture' ? this.pictureUrl : '')
     this.page.images.push(image)
     if (image.alt && element.context & IN_HEADING) this.content.addToHeading(` ${image.alt} `, element.context)

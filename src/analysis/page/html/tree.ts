@@ -43,7 +43,8 @@ export interface OpenSlot {
   open: PageElement | undefined
 }
 
-const MAX_ELEMENTS = 50_000
+/** The most elements, and the most headings, images, controls or styles, that are kept of one page. */
+export const MAX_ELEMENTS = 50_000
 /** How many of a tag's elements are searched for one under the same parent. */
 const MAX_REUSE = 12
 const MAX_DEPTH = 2048
