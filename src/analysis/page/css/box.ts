@@ -63,12 +63,11 @@ export class Box implements FontSizes {
 
   private winner(property: string): Source | undefined {
     const { sources } = this
-    const important = `!${property}`
     let normal: Source | undefined
     for (let at = 0; at < sources.length; at++) {
       const source = sources[at]!
-      if (source.declarations[important] !== undefined) return source
-      if (normal === undefined && source.declarations[property] !== undefined) normal = source
+      if (source.declarations.important?.[property] !== undefined) return source
+      if (normal === undefined && source.declarations.normal[property] !== undefined) normal = source
     }
     return normal
   }
@@ -99,5 +98,5 @@ export class Box implements FontSizes {
 }
 
 function declared({ declarations }: Source, property: string): string {
-  return declarations[`!${property}`] ?? declarations[property]!
+  return declarations.important?.[property] ?? declarations.normal[property]!
 }

@@ -64,15 +64,17 @@ export class Cascade {
   /** What reaches an element, strongest first. */
   sourcesOf(element: PageElement): Source[] {
     const { tag } = element
+    const rules = this.candidates(this.matcher.keys[element.index]!)
+    const isLegacy = tag.attributes.width !== undefined || tag.name === 'font'
+    if (rules.length === 0 && tag.attributes.style === undefined && !isLegacy) return NONE
     const sources: Source[] = []
     if (tag.attributes.style !== undefined) addOwn(sources, tag, attribute(tag, 'style')!.replace(/\/\*[^*]*\*\//g, ''))
-    const rules = this.candidates(this.matcher.keys[element.index]!)
     for (let at = 0; at < rules.length; at++) {
       const rule = rules[at]!
       const answer = this.matcher.matches(rule.selector, element)
       if (answer !== false) sources.push(answer === null ? { ...rule, unsure: true } : rule)
     }
-    if (tag.attributes.width !== undefined || tag.name === 'font') addOwn(sources, tag, legacyStyle(tag))
+    if (isLegacy) addOwn(sources, tag, legacyStyle(tag))
     return sources
   }
 
@@ -81,7 +83,10 @@ export class Cascade {
     let rules = this.byTag.get(keys)
     if (rules === undefined) {
       rules = this.byKey.get('*') ?? NONE
-      for (let at = 0; at < keys.length; at++) rules = rules.concat(this.byKey.get(keys[at]!) ?? NONE)
+      for (let at = 0; at < keys.length; at++) {
+        const more = this.byKey.get(keys[at]!)
+        if (more !== undefined) rules = rules.concat(more)
+      }
       this.matcher.steps += 4 * rules.length
       this.byTag.set(keys, rules.sort(strongestFirst))
     }

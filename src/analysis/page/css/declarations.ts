@@ -1,5 +1,10 @@
-/** Values by longhand property, in lower case. An important one is kept under `!` and the property's name. */
-export type Declarations = Record<string, string | undefined>
+/** Values by longhand property, in lower case. */
+type Values = Record<string, string | undefined>
+
+export interface Declarations {
+  normal: Values
+  important: Values | null
+}
 
 const PROPERTY = String.raw`--[\w-]+|(?:min-|max-)?(?:width|height)|font(?:-size)?|padding(?:-[a-z-]+)?|border(?:-width)?|display|visibility|position|float|overflow(?:-x)?|box-sizing|flex(?:-shrink|-direction)?|clip(?:-path)?`
 const DECLARATION = new RegExp(String.raw`(?:^|;)\s*(${PROPERTY})\s*:([^;]*)`, 'g')
@@ -24,20 +29,20 @@ export function readDeclarations(block: string): Declarations | null {
   for (let match = DECLARATION.exec(text); match !== null; match = DECLARATION.exec(text)) {
     if (match[2]!.length > MAX_VALUE) continue
     const [value = '', flag] = match[2]!.split('!')
-    found ??= Object.create(null) as Declarations
-    expand(found, flag === undefined ? '' : '!', match[1]!, value.trim())
+    found ??= { normal: {}, important: null }
+    expand(flag === undefined ? found.normal : (found.important ??= {}), match[1]!, value.trim())
   }
   return found
 }
 
-function expand(into: Declarations, mark: string, property: string, value: string): void {
+function expand(into: Values, property: string, value: string): void {
   const sides = LOGICAL_SIDES.get(property)
   if (sides !== undefined) {
     const parts = value.match(/(?:[^\s(]|\((?:[^()]|\([^()]*\))*\))+/g) ?? []
-    sides.forEach((side, at) => (into[`${mark}padding-${side}`] = parts[at] ?? parts[at - 2] ?? parts[0]))
-  } else if (property === 'font') into[`${mark}font-size`] = FONT_SIZE.exec(value)?.[1] ?? 'medium'
-  else if (property === 'border') into[`${mark}border-width`] = /[\d.]+px/.exec(value)?.[0] ?? '0'
-  else if (property === 'overflow') into[`${mark}overflow-x`] = value.split(' ')[0]
-  else if (property === 'flex') into[`${mark}flex-shrink`] = /^none|^\S+\s+0(?:\s|$)/.test(value) ? '0' : '1'
-  else into[mark + property] = value
+    sides.forEach((side, at) => (into[`padding-${side}`] = parts[at] ?? parts[at - 2] ?? parts[0]))
+  } else if (property === 'font') into['font-size'] = FONT_SIZE.exec(value)?.[1] ?? 'medium'
+  else if (property === 'border') into['border-width'] = /[\d.]+px/.exec(value)?.[0] ?? '0'
+  else if (property === 'overflow') into['overflow-x'] = value.split(' ')[0]
+  else if (property === 'flex') into['flex-shrink'] = /^none|^\S+\s+0(?:\s|$)/.test(value) ? '0' : '1'
+  else into[property] = value
 }

@@ -78,7 +78,7 @@ function isBorderBox(box: Box): boolean {
 }
 
 /** A size of 0 or 1 hides text, and indices and footnote marks are small by nature. */
-export function hasSmallText({ element, em, fontFrom }: Box): boolean {
-  if (element.ownText === 0 || fontFrom === null || !(em > 1 && em < MIN_FONT_SIZE - 0.05)) return false
+export function hasSmallText({ em, fontFrom }: Box): boolean {
+  if (fontFrom === null || !(em > 1 && em < MIN_FONT_SIZE - 0.05)) return false
   return !/^su[bp]$/.test(fontFrom.element.tag.name)
 }

@@ -99,6 +99,7 @@ function* findSmallText(boxes: Box[], sawEverySheet: boolean): Work<StyleFacts['
   for (let at = 0; at < boxes.length; at++) {
     const box = boxes[at]!
     if (at % 128 === 0) yield
+    if (box.element.ownText === 0) continue
     addText(whole, box.element)
     // `html { font-size: 62.5% }` only sets the size of a rem: the body's size may be in a sheet that we didn't see.
     if (!hasSmallText(box) || (box.fontFrom!.parent === null && !sawEverySheet)) continue

@@ -21,6 +21,7 @@ const CLASS = 1 << 7
 const NAME = String.raw`(?:[\w\u0080-\uffff-]|\\[\da-fA-F]{1,6}\s?|\\[^])+`
 const BRACKETS = String.raw`\((?:[^()]|\((?:[^()]|\([^()]*\))*\))*\)`
 const PART = new RegExp(String.raw`\s*[>+~]\s*|\s+|::?[\w-]+(?:${BRACKETS})?|\[[^\]]*\]|[.#]?${NAME}|[^]`, 'g')
+const LEADING_KEY = /^\s*([.#][\w-]+)(?:[\s.#:>[]|$)/
 const ATTRIBUTE = /^\[\s*([\w-]+)\s*(?:([~|^$*]?=)\s*["']?(.*?)["']?(?:\s+[is])?\s*)?\]$/
 /** A pseudo-element, or a state that a page isn't in when it has just loaded. */
 const NOT_AT_REST = /^:(?::|-|before|after|first-l|hover|focus|active|visited|target|host|fullscreen|popover-open)/
@@ -28,6 +29,9 @@ const NOT_AT_REST = /^:(?::|-|before|after|first-l|hover|focus|active|visited|ta
 /** Reads one selector. Returns null if it styles no element at rest, or needs a key that the page doesn't have. */
 export function parseSelector(text: string, onPage: ReadonlySet<string>): Selector | null {
   if (text.length > MAX_SELECTOR) return null
+  // Most of a framework's selectors fall at their first class, before any parsing.
+  const leading = LEADING_KEY.exec(text)
+  if (leading !== null && !onPage.has(leading[1]!)) return null
   let selector = compound(null, false)
   for (const part of text.trim().match(PART) ?? ['']) {
     const first = part.trim()[0]
