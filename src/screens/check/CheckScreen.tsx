@@ -8,8 +8,8 @@ import { Button, Group, Page, StatusDot, Type } from '../../components/ui'
 import { useAnalysis } from '../../hooks/useAnalysis'
 import { checkName, measuredLine } from '../../i18n/checkTexts'
 import type { StackProps } from '../../navigation/routes'
-import { RADIUS, SPACE, usePalette } from '../../theme'
-import { hiddenOffenders, sampleOf } from './checkModel'
+import { FONTS, RADIUS, SPACE, usePalette } from '../../theme'
+import { hiddenOffenders, sampleOf, splitAtTags } from './checkModel'
 
 function Measurement({ check }: { check: CheckResult }): ReactElement {
   const { t } = useTranslation()
@@ -75,7 +75,17 @@ export function CheckScreen({ route, navigation }: StackProps<'Check'>): ReactEl
       </Group>
       <Group title={t('check.fix')}>
         {check.status === 'green' && <Type variant="strong">{t('check.nothingToFix')}</Type>}
-        <Type selectable>{t(`checks.${checkKey}.fix`)}</Type>
+        <Type selectable>
+          {splitAtTags(t(`checks.${checkKey}.fix`)).map((part, index) =>
+            index % 2 === 0 ? (
+              part
+            ) : (
+              <Type key={index} variant="inherit" style={styles.tag}>
+                {part}
+              </Type>
+            ),
+          )}
+        </Type>
         {gain > 0 && (
           <Type variant="small" color="secondary">
             {t('check.gain', { count: gain })}
@@ -96,5 +106,6 @@ const styles = StyleSheet.create({
   status: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
   statusText: { flex: 1 },
   card: { gap: SPACE.sm, padding: SPACE.lg, borderWidth: 1, borderRadius: RADIUS.field },
+  tag: { fontFamily: FONTS.mono },
   offender: { paddingTop: SPACE.sm, borderTopWidth: 1 },
 })

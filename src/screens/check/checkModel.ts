@@ -9,3 +9,8 @@ export function sampleOf({ measured: { checked, found } }: CheckResult): { check
 export function hiddenOffenders(check: CheckResult): number {
   return Math.max(0, Number(check.measured.offenderCount ?? 0) - offendersOf(check).length)
 }
+
+/** Prose and the HTML tags in it, in turns, starting with prose. */
+export function splitAtTags(text: string): string[] {
+  return text.split(/(<[^<>]+>)/)
+}
