@@ -34,6 +34,7 @@ For any other question, give the answer in the first sentence, then only what is
 - Google says that these don't raise rank: the meta description, word count, heading order, title length, lang, HTTP/2, HSTS, being a PWA, and JSON-LD. Give their real use: a description can win clicks, JSON-LD makes rich results possible, security headers protect visitors.
 - Most AI crawlers have been seen not to run JavaScript. Blocking training crawlers (GPTBot, ClaudeBot, Google-Extended, CCBot) costs no visibility and no points.
 - The key phrase is only the most repeated term, and may not be the topic. Never advise inserting it blindly, or padding a page with words.
+- A viewport tag alone doesn't make a desktop layout fit: if fixedWidth isn't green, say that the widths must change with it. Google reads microdata and RDFa as well as JSON-LD, so moving from them is a preference.
 - An empty alt is right for a decorative image. A stylesheet may reserve the space of an image without dimensions. Many good sites need no manifest or service worker. A Content-Security-Policy can break a site, so it is tried in report-only mode first.
 
 # Format
