@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { screenFaults } from '../support/access'
-import { EXPLANATION, hold } from '../support/chat'
+import { EXPLANATION, hold } from '../support/replies'
 import { chatSuite } from '../support/chatSuite'
 import { ERRORS } from '../support/providers'
 

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
-import { EXPLANATION, hold, inChunks, longChat } from '../support/chat'
+import { EXPLANATION, hold, inChunks, longChat } from '../support/replies'
 import { chatSuite, turnsOf } from '../support/chatSuite'
 import { serveDuring } from '../support/server'
 

@@ -49,7 +49,8 @@ export function AssistantScreen(props: StackProps<'Assistant'>): ReactElement {
     [analysisId, checks, navigation, show, t],
   )
 
-  if (!subject) return <MissingAnalysis title={t('assistant.title')} loading={status === 'loading'} />
+  if (status === 'loading') return <Frame title={t('assistant.title')}>{null}</Frame>
+  if (!subject) return <MissingAnalysis title={t('assistant.title')} loading={false} />
 
   const close = (): void => setDialog(null)
   const showSummary = (): void => show({ kind: 'summary' })

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react'
+import { memo, useLayoutEffect, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Platform, StyleSheet, View } from 'react-native'
 import { forPasting } from '../../assistant/checkLinks'
@@ -19,6 +19,7 @@ interface Props {
   /** Only the last reply can be asked for again. */
   isLast: boolean
   canRetry: boolean
+  onGrow(): void
 }
 
 function Question({ text }: { text: string }): ReactElement {
@@ -66,10 +67,13 @@ function Outcome({ analysisId, message, isLast, canRetry }: Props): ReactElement
 
 function Reply(props: Props): ReactElement {
   const { t } = useTranslation()
-  const { analysisId, message } = props
+  const { analysisId, message, onGrow } = props
   const streaming = message.state === 'sending'
   const liveText = useLiveText(analysisId, streaming)
   const text = streaming ? liveText : message.content
+  useLayoutEffect(() => {
+    if (liveText !== '') onGrow()
+  }, [liveText, onGrow])
   const ended = message.stopped || message.failure ? 'cut' : 'complete'
   return (
     <View testID="reply" style={styles.reply}>

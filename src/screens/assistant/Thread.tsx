@@ -1,4 +1,14 @@
-import { startTransition, useEffect, useEffectEvent, useRef, useState, type ReactElement, type ReactNode } from 'react'
+import {
+  startTransition,
+  useDeferredValue,
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { followUps, type Subject } from '../../assistant/suggestions'
@@ -26,21 +36,24 @@ interface Props {
 export function Thread({ analysisId, subject, asking, notices }: Props): ReactElement {
   const { t } = useTranslation()
   const { shadow } = usePalette()
-  const messages = useChat(analysisId, (chat) => chat.messages)
+  // Drawn in the background, so that neither a reply's end nor its follow-ups hold up a frame.
+  const messages = useDeferredValue(useChat(analysisId, (chat) => chat.messages))
+  const opened = useDeferredValue(true, false)
+  const last = messages.at(-1)
   const replying = useChat(analysisId, (chat) => chat.replying)
   const [first, setFirst] = useState(() => pageStart(messages, messages.length))
   const list = useRef<ScrollView>(null)
-  const { following, placed, jumpDown, scrollProps } = useFollowing(list, () => {
+  const { following, placed, jumpDown, keepUp, scrollProps } = useFollowing(list, () => {
     if (first > 0) startTransition(() => setFirst(pageStart(messages, first)))
     return first > 0
   })
 
+  useLayoutEffect(keepUp, [keepUp, messages, opened])
   const showNewReply = useEffectEvent(jumpDown)
   useEffect(() => {
     if (replying) showNewReply()
   }, [replying])
 
-  const last = messages.at(-1)
   return (
     <View style={styles.thread}>
       <ScrollView
@@ -58,11 +71,12 @@ export function Thread({ analysisId, subject, asking, notices }: Props): ReactEl
             key={message.id}
             analysisId={analysisId}
             message={message}
+            onGrow={keepUp}
             isLast={message === last}
             canRetry={message === last && asking.canReach}
           />
         ))}
-        {!replying && (asking.canAsk || asking.waiting) && (
+        {opened && !replying && (asking.canAsk || asking.waiting) && (
           <FollowUpChips offers={followUps(subject, messages)} asking={asking} />
         )}
         {notices}

@@ -1,19 +1,23 @@
-import { useRef, useState, type RefObject } from 'react'
+import { useCallback, useRef, useState, type RefObject } from 'react'
 import { Platform, type ScrollView, type ScrollViewProps } from 'react-native'
 import { followsAfter, nearsTop, type Position } from './scrollModel'
+
+const IS_WEB = Platform.OS === 'web'
 
 interface Following {
   following: boolean
   /** False until the list has first been moved to its end. */
   placed: boolean
   jumpDown(): void
+  /** Call it from a layout effect when the content has changed. A browser then follows in the same frame. */
+  keepUp(): void
   scrollProps: ScrollViewProps
 }
 
 /** Keeps a list at its end while the reader is there. `loadEarlier` returns whether it had anything to add. */
 export function useFollowing(list: RefObject<ScrollView | null>, loadEarlier: () => boolean): Following {
   const [following, setFollowing] = useState(true)
-  const [placed, setPlaced] = useState(false)
+  const [placed, setPlaced] = useState(IS_WEB)
   const live = useRef({ following: true, held: false, content: 0, viewport: 0 })
   const position = useRef<Position>({ offset: 0, content: 0, viewport: 0 })
 
@@ -31,9 +35,14 @@ export function useFollowing(list: RefObject<ScrollView | null>, loadEarlier: ()
     setPlaced(true)
   }
 
+  const keepUp = useCallback(() => {
+    if (IS_WEB && live.current.following) list.current?.scrollToEnd({ animated: false })
+  }, [list])
+
   return {
     following,
     placed,
+    keepUp,
     jumpDown() {
       follow(true)
       settle({ held: false })
@@ -51,7 +60,7 @@ export function useFollowing(list: RefObject<ScrollView | null>, loadEarlier: ()
         position.current = now
         if (!nearsTop(now) || !loadEarlier()) return
         // A browser keeps the reader's place when rows are added above, but not from the very top.
-        if (Platform.OS === 'web' && now.offset < 1) list.current?.scrollTo({ y: 1, animated: false })
+        if (IS_WEB && now.offset < 1) list.current?.scrollTo({ y: 1, animated: false })
       },
     },
   }

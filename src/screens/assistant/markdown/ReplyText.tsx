@@ -8,6 +8,9 @@ import { RULES } from './rules'
 
 const renderer = new AstRenderer(RULES, {})
 
+// A parser's first run costs several times a later one, so it is made while nobody waits.
+globalThis.requestIdleCallback?.(() => markdown.parse('# a\n\n1. **[b](c)** `d`\n\n|e|\n|-|\n\n> f\n\n```\ng', {}))
+
 interface BlockProps {
   source: string
   ordinal?: number
