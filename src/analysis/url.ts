@@ -45,8 +45,10 @@ function joined(reference: string, base: string): string {
   if (reference[0] === '/')
     return (reference[1] === '/' ? base.slice(0, base.indexOf('/')) : originOf(base)) + reference
   if (reference[0] === '?' || reference.includes(':') || base.includes('?')) return reference
-  const folderEnd = base.lastIndexOf('/') + 1
-  return folderEnd > 'https://'.length ? base.slice(0, folderEnd) + reference : reference
+  let folderEnd = base.lastIndexOf('/')
+  let start = reference.startsWith('./') ? 2 : 0
+  for (; reference.startsWith('../', start); start += 3) folderEnd = base.lastIndexOf('/', folderEnd - 1)
+  return folderEnd >= 'https://'.length ? base.slice(0, folderEnd + 1) + reference.slice(start) : reference
 }
 
 /** The absolute http(s) form of `href`, without its fragment and credentials; null for anything else. */

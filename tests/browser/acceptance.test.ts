@@ -237,7 +237,7 @@ test("a Result that can't be saved still shows, and says so", async (context) =>
 })
 
 test('deleting runs one by one leaves the others, and the last takes its Target', async (context) => {
-  const { page, tab, text, row, back, button, first } = await withTwoRuns(context)
+  const { page, tab, text, back, button, first } = await withTwoRuns(context)
   await button('common.delete').click()
   await button('common.confirm').click()
   await tab('History')
