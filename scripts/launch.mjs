@@ -15,6 +15,7 @@ const commands = {
     (await (await import('./launch/bundle.mjs')).loadBundled('scripts/analyze/index.ts')).main(args),
   bench: (args) => runNode(tsx('scripts/bench/index.ts', ...args)),
   screenshots: (args) => runNode(tsx('tests/screenshots.ts', ...args)),
+  export: (args) => runNode(expo('export', ...args)),
   test: async (args) => (await import('./launch/test.mjs')).runSteps(args),
 }
 

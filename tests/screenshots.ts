@@ -1,6 +1,6 @@
 import { join } from 'node:path'
 import { launchBrowser } from './support/browser'
-import { startPreview } from './support/preview'
+import { exportPreview, startPreview } from './support/preview'
 import { tour, type Look } from './support/tour'
 
 const FOLDER = 'build/screenshots'
@@ -15,7 +15,9 @@ const LOOKS: Look[] = [
 ]
 
 async function main(): Promise<void> {
-  const [browser, preview] = await Promise.all([launchBrowser(), startPreview()])
+  exportPreview()
+  const preview = await startPreview()
+  const browser = await launchBrowser()
   const capture = (look: Look): Promise<void> =>
     tour(browser, preview.url, look, async (screen, page) => {
       await page.waitForTimeout(900)

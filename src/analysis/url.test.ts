@@ -56,7 +56,7 @@ test('a resolved URL has no credentials, and only http(s) resolves', () => {
 })
 
 test('resolving agrees with URL, whether or not it takes the short cut', () => {
-  const pieces = `/ / // . .. %2e %2E a b.html B ? ?q=1 # : @ \\ ' " ^ | ~ % é 1 0x1 - _ :443 :8 http: https: https:// example.org`
+  const pieces = `/ / // . .. ./ ../ ../ %2e %2E a b.html B ? ?q=1 # : @ \\ ' " ^ | ~ % é 1 0x1 - _ :443 :8 http: https: https:// example.org`
   const reference = fc.array(fc.constantFrom(...pieces.split(' '), ' ', '\n'), { maxLength: 7 })
   const base = fc.constantFrom(
     'https://a.example/',

@@ -14,8 +14,11 @@ import { startSloppySite } from '../support/sites'
 // The specification's acceptance checks, by their numbers. 8, 9 and 10 are with the assistant's journeys.
 
 let browser, preview
-before(async () => ([browser, preview] = await Promise.all([launchBrowser(), startPreview()])))
-after(() => Promise.all([browser.close(), preview.close()]))
+before(async () => {
+  preview = await startPreview()
+  browser = await launchBrowser()
+})
+after(() => Promise.all([browser?.close(), preview?.close()]))
 
 async function install(context, device?) {
   const [site, page] = await Promise.all([startSloppySite(), openApp(browser, preview.url, device)])

@@ -6,8 +6,11 @@ import { startPreview } from '../support/preview'
 import { tour } from '../support/tour'
 
 let browser, preview
-before(async () => ([browser, preview] = await Promise.all([launchBrowser(), startPreview()])))
-after(() => Promise.all([browser.close(), preview.close()]))
+before(async () => {
+  preview = await startPreview()
+  browser = await launchBrowser()
+})
+after(() => Promise.all([browser?.close(), preview?.close()]))
 
 for (const look of [
   { language: 'en', colorScheme: 'light' },

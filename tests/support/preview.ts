@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process'
 import { existsSync } from 'node:fs'
 import { readFile } from 'node:fs/promises'
 import { extname, join, resolve } from 'node:path'
@@ -26,4 +27,12 @@ export async function startPreview(build = process.env.WEB_BUILD ?? 'dist'): Pro
       )
     }),
   )
+}
+
+/** Exports today's source for `startPreview`, unless `WEB_BUILD` already names a build. */
+export function exportPreview(): void {
+  if (process.env.WEB_BUILD) return
+  const command = ['scripts/launch.mjs', 'export', '--platform', 'web', '--output-dir', 'build/web']
+  execFileSync(process.execPath, command, { cwd: resolve(__dirname, '../..'), stdio: ['ignore', 2, 2] })
+  process.env.WEB_BUILD = 'build/web'
 }

@@ -1,4 +1,5 @@
-import { useCallback, useRef, useState, type RefObject } from 'react'
+import { useIsFocused } from '@react-navigation/native'
+import { useCallback, useEffectEvent, useLayoutEffect, useRef, useState, type RefObject } from 'react'
 import { Platform, type ScrollView, type ScrollViewProps } from 'react-native'
 import { followsAfter, nearsTop, type Position } from './scrollModel'
 
@@ -38,6 +39,13 @@ export function useFollowing(list: RefObject<ScrollView | null>, loadEarlier: ()
   const keepUp = useCallback(() => {
     if (IS_WEB && live.current.following) list.current?.scrollToEnd({ animated: false })
   }, [list])
+
+  // A chat that was drawn out of sight could not be scrolled there.
+  const focused = useIsFocused()
+  const onShown = useEffectEvent(() => (IS_WEB ? keepUp() : settle({})))
+  useLayoutEffect(() => {
+    if (focused) onShown()
+  }, [focused])
 
   return {
     following,

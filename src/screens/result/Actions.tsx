@@ -8,6 +8,7 @@ import { useRunner } from '../../hooks/useRunner'
 import type { Analysis } from '../../storage/records'
 import { useTargetOf } from '../../stores/historyStore'
 import { SPACE } from '../../theme'
+import { ChatPreloader } from './ChatPreloader'
 import { pairFor } from './resultModel'
 
 export function Actions({ analysis }: { analysis: Analysis }): ReactElement {
@@ -42,6 +43,7 @@ export function Actions({ analysis }: { analysis: Analysis }): ReactElement {
         />
       </View>
       <RunProgress />
+      <ChatPreloader analysisId={analysis.id} />
     </View>
   )
 }

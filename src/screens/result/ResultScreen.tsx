@@ -19,6 +19,11 @@ import { noScoreKey, noticeTone } from './resultModel'
 import { SectionList } from './SectionList'
 import { StatusCounts } from './StatusCounts'
 
+/** Apart from the screen, so that losing the focus doesn't redraw the report. */
+function LightStatusBar(): ReactElement | null {
+  return useIsFocused() ? <StatusBar style="light" /> : null
+}
+
 function Findings({ analysis }: { analysis: Analysis }): ReactElement {
   const { t } = useTranslation()
   const unsaved = useHistoryStore((state) => analysis.id in state.unsaved)
@@ -50,7 +55,6 @@ function Findings({ analysis }: { analysis: Analysis }): ReactElement {
 export function ResultScreen({ route, navigation }: StackProps<'Result'>): ReactElement {
   const { t } = useTranslation()
   const palette = usePalette()
-  const focused = useIsFocused()
   const { analysisId } = route.params
   const analysis = useAnalysis(analysisId)
   const [deleting, setDeleting] = useState(false)
@@ -64,7 +68,7 @@ export function ResultScreen({ route, navigation }: StackProps<'Result'>): React
         </MissingAnalysis>
       ) : (
         <PaletteContext value={PALETTES.hero}>
-          {focused && <StatusBar style="light" />}
+          <LightStatusBar />
           <TopBar title={t('result.title')}>
             <IconButton {...remove} />
           </TopBar>
