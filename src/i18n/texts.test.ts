@@ -60,7 +60,7 @@ test('plurals, numbers and dates follow the language', () => {
   assert.deepEqual([runs('en', 1), runs('en', 2), runs('en', 1200)], ['1 run', '2 runs', '1,200 runs'])
   assert.match(runs('de', 1200), /^1\.200 /)
   assert.match(runs('ja', 1), /^1\s?[回件]/)
-  assert.equal(formatDate('2027-03-15T12:00:00.000Z', 'ja', false), '2027年3月15日')
+  assert.equal(formatDate('2027-03-15T12:00:00.000Z', 'ja', 'day'), '2027年3月15日')
 })
 
 test("a page's text is never read as a translation's syntax", () => {

@@ -26,7 +26,7 @@ function Side({ caption, score, startedAt }: { caption: string; score: number; s
         {score}
       </Type>
       <Type variant="label" color="secondary" center maxScale={1.2}>
-        {formatDate(startedAt, i18n.language)}
+        {`${formatDate(startedAt, i18n.language, 'day')}\n${formatDate(startedAt, i18n.language, 'time')}`}
       </Type>
     </View>
   )

@@ -25,7 +25,7 @@ export function ScoreChart({ scored }: { scored: ScoredRun[] }): ReactElement {
   const radius = Math.max(1.5, Math.min(5, plot.width / points.length / 3))
   const scores = scored.slice(0, SPOKEN_SCORES).map((run) => run.score)
   const ends = [scored[scored.length - 1], scored[0]].flatMap((run) =>
-    run ? formatDate(run.startedAt, i18n.language, false) : [],
+    run ? formatDate(run.startedAt, i18n.language, 'day') : [],
   )
 
   return (

@@ -83,4 +83,4 @@ export function TimelineScreen({ route, navigation }: StackProps<'Timeline'>): R
   )
 }
 
-const styles = StyleSheet.create({ header: { gap: SPACE.section }, name: { gap: SPACE.xs } })
+const styles = StyleSheet.create({ header: { gap: SPACE.section, paddingBottom: SPACE.sm }, name: { gap: SPACE.xs } })
