@@ -166,3 +166,23 @@ test('a reply loads no image, renders no HTML, and opens only a web address that
   const [opened] = await Promise.all([page.context().waitForEvent('page'), button('assistant.link.open').click()])
   await opened.waitForURL(`${outside.url}/real`)
 })
+
+test('a chat that was drawn ahead opens at its end, and takes a question from Check detail once', async (context) => {
+  const { t, page, button, row, back, openai, thread, replyEnds } = await inChat(context, { messages: longChat(20) })
+  await back()
+  await thread.waitFor({ state: 'hidden' })
+  await page.waitForFunction(() => document.querySelector('[data-testid=thread]')?.clientHeight === 0)
+  await button('result.ask').click()
+  await atEnd(page)
+
+  await back()
+  await page.waitForFunction(() => document.querySelector('[data-testid=thread]')?.clientHeight === 0)
+  await row(t('sections.metadata')).click()
+  await row(t('checks.canonical.name')).click()
+  await button('check.ask').click()
+  await page.getByText('Hello there.').waitFor()
+  await replyEnds()
+  assert.equal(openai.chats.length, 1)
+  await back()
+  await page.getByRole('heading', { name: 'How to fix' }).waitFor()
+})

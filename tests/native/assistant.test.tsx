@@ -39,4 +39,13 @@ test('a reply is drawn and announced, and its check links are read with their st
 
   fireEvent.press(screen.getByRole('link', { name: 'Meta description (Failed)' }))
   await screen.findByText('How to fix', {}, PATIENCE)
+
+  // Back on Result, the chat is drawn ahead out of sight, and opens from there.
+  fireEvent.press(await button('Back'))
+  await button('Regenerate')
+  fireEvent.press(await button('Back'))
+  await button('Ask assistant')
+  await screen.findByTestId('thread', { includeHiddenElements: true }, PATIENCE)
+  fireEvent.press(await button('Ask assistant'))
+  await button('Regenerate')
 })

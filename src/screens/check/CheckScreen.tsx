@@ -53,6 +53,11 @@ export function CheckScreen({ route, navigation }: StackProps<'Check'>): ReactEl
   const check = analysis?.checks.find((candidate) => candidate.checkKey === checkKey)
   if (!analysis || !check) return <MissingAnalysis title="" loading={analysis === undefined} />
 
+  // Goes back to the chat if that is where we came from. With `pop`, the router would lose a preloaded chat.
+  const ask = (): void => {
+    const pop = navigation.getState().routes.some(({ name }) => name === 'Assistant')
+    navigation.navigate('Assistant', { analysisId, checkKey }, { pop })
+  }
   const gain = isUnmeasured(check) ? 0 : pointsToGain(check, analysis.checks)
   return (
     <Page title={t(`sections.${check.section}`)}>
@@ -92,11 +97,7 @@ export function CheckScreen({ route, navigation }: StackProps<'Check'>): ReactEl
           </Type>
         )}
       </Group>
-      <Button
-        icon="chatbubble-ellipses-outline"
-        label={t('check.ask')}
-        onPress={() => navigation.navigate('Assistant', { analysisId, checkKey }, { pop: true })}
-      />
+      <Button icon="chatbubble-ellipses-outline" label={t('check.ask')} onPress={ask} />
     </Page>
   )
 }
