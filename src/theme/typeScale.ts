@@ -19,7 +19,6 @@ export function isBold(variant: TypeVariant): boolean {
 
 export const TYPE_SCALE = {
   score: { font: 'display', size: 44, line: 48 },
-  display: { font: 'display', size: 34, line: 40 },
   title: { font: 'display', size: 28, line: 34 },
   heading: { font: 'display', size: 20, line: 26 },
   number: { font: 'display', size: 16, line: 22 },
