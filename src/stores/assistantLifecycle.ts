@@ -12,7 +12,7 @@ export function hydrateAssistant(isNewInstall: boolean): Promise<void> {
   return providers.loadKeys(isNewInstall)
 }
 
-/** Call it before deleting these runs. */
+/** Call it once these runs are deleted: a delete that fails must leave their chats as they are. */
 export function forgetChats(analysisIds: string[]): void {
   void chats.forget(analysisIds)
 }

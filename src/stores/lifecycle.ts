@@ -22,8 +22,8 @@ export async function hydrate(): Promise<void> {
 }
 
 export async function deleteRuns(ids: string[]): Promise<void> {
-  forgetChats(ids)
   await repository.deleteRuns(ids)
+  forgetChats(ids)
   hideRuns(ids)
 }
 
